@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/** The most code points that are translated or spoken at once. */
+export const MAX_TEXT_LENGTH = 2000;
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+
+export function codePointCount(text: string): number {
+  return Array.from(text).length;
+}
+
+/** The form in which users' text is sent and stored. */
+export function cleanText(text: string): string {
+  return text.replace(UNSTORABLE, '').normalize('NFC').trim();
+}
+
+/** Text from a user: cleaned, not empty, and at most `maxLength` code points. */
+export function userText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .min(1, 'must not be empty')
+    .refine(
+      (text) => text.length <= maxLength || codePointCount(text) <= maxLength,
+      `must be at most ${maxLength} characters`,
+    );
+}

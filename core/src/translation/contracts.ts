@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { nothing, type Contract } from '../contract';
+import { genderSchema, spanSchema } from '../dictionary';
+import { languageSchema } from '../languages';
+import { MAX_TEXT_LENGTH, userText } from '../text';
+
+export const MAX_RECORDING_SECONDS = 30;
+export const MAX_RECORDING_BYTES = 6 * 1024 * 1024;
+
+export const translationSchema = z.object({
+  translatedText: z.string(),
+  origin: z.enum([
+    'starter',
+    'dictionary',
+    'model-server',
+    'embedded-model',
+    'stand-in',
+    'unchanged',
+  ]),
+  warnings: z.array(z.enum(['numbers-changed', 'repetition', 'stand-in'])),
+  reading: z.string().optional(),
+  gender: genderSchema.optional(),
+  sourceReading: z.string().optional(),
+  sourceGender: genderSchema.optional(),
+  /** The words of `translatedText` that can be looked up. */
+  words: z.array(spanSchema),
+  /** The English word that links the two languages where they share no sense. */
+  viaEnglish: z.string().optional(),
+  /** Set when the text is a word of the target language and not of the source. */
+  suggestedSourceLang: languageSchema.optional(),
+});
+export type Translation = z.infer<typeof translationSchema>;
+export type TranslationWarning = Translation['warnings'][number];
+
+const translationQuerySchema = z.object({
+  text: userText(MAX_TEXT_LENGTH),
+  sourceLang: languageSchema,
+  targetLang: languageSchema,
+});
+export type TranslationQuery = z.infer<typeof translationQuerySchema>;
+
+export const translateContract = {
+  method: 'post',
+  path: '/translate',
+  access: 'public',
+  input: translationQuerySchema,
+  reply: translationSchema,
+} satisfies Contract;
+
+/** Silence gives empty text. */
+export const transcribeContract = {
+  method: 'post',
+  path: '/transcribe',
+  access: 'public',
+  input: z.object({ lang: languageSchema }),
+  upload: true,
+  maxBodyBytes: MAX_RECORDING_BYTES,
+  reply: z.object({ text: z.string() }),
+} satisfies Contract;
+
+export const languagesContract = {
+  method: 'get',
+  path: '/languages',
+  access: 'public',
+  input: nothing,
+  reply: z.object({
+    languages: z.array(
+      z.object({
+        code: languageSchema,
+        speech: z.boolean(),
+        voiceInput: z.boolean(),
+        scan: z.boolean(),
+      }),
+    ),
+  }),
+} satisfies Contract;
