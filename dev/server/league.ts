@@ -1,0 +1,6 @@
+import type { Dependencies } from '../../server/src/dependencies';
+import type { StandIn } from './stand-in';
+
+export function leagueStandIn(_real: Dependencies): StandIn {
+  return { report: {} };
+}

@@ -1,0 +1,7 @@
+import type { Infrastructure } from '../infrastructure';
+
+export type IdentityVerifier = object;
+
+export function createIdentityVerifier(_infrastructure: Infrastructure): IdentityVerifier {
+  return {};
+}
