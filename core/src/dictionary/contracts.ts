@@ -5,6 +5,8 @@ import { languageSchema } from '../languages';
 import { localDateSchema } from '../local-date';
 import { MAX_TEXT_LENGTH, userText } from '../text';
 
+export const MAX_EXAMPLES = 3;
+
 export const genderSchema = z.enum(['m', 'f', 'n', 'c']);
 export type Gender = z.infer<typeof genderSchema>;
 
@@ -44,7 +46,7 @@ export const senseSchema = z.object({
   translations: z.array(termSchema).min(1),
   /** Other words for this sense in the target language. */
   synonyms: z.array(z.string()),
-  examples: z.array(exampleSchema).max(3),
+  examples: z.array(exampleSchema).max(MAX_EXAMPLES),
   /** The English word that links the two languages where they share no sense. */
   viaEnglish: z.string().optional(),
 });
@@ -64,7 +66,7 @@ export const entrySchema = z.object({
   senses: z.array(senseSchema).min(1),
   /** Other words for the first sense in the headword's own language. */
   synonyms: z.array(z.string()),
-  examples: z.array(exampleSchema).max(3),
+  examples: z.array(exampleSchema).max(MAX_EXAMPLES),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

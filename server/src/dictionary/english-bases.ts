@@ -1,0 +1,21 @@
+import lemmatize from 'wink-lemmatizer';
+
+export type EnglishBase = { word: string; partOfSpeech: keyof typeof lemmatize };
+
+/** The lemmatiser reads "hoped" as "hop", which would have doubled its consonant. */
+function verbBase(word: string): string {
+  const base = lemmatize.verb(word);
+  const lostItsE =
+    /^[^aeiou]+[aeiou][^aeiouwxy]$/.test(base) && [`${base}ed`, `${base}ing`].includes(word);
+  return lostItsE ? `${base}e` : base;
+}
+
+/** The dictionary forms of which a lower-case English word or phrase may be an inflection. */
+export function englishBases(text: string): EnglishBase[] {
+  const bases: EnglishBase[] = [
+    { partOfSpeech: 'noun', word: text.replace(/[a-z]{4,}$|\bmen$/, lemmatize.noun) },
+    { partOfSpeech: 'verb', word: text.replace(/^[a-z]+(?!\S)/, verbBase) },
+    { partOfSpeech: 'adjective', word: text.replace(/^[a-z]+$/, lemmatize.adjective) },
+  ];
+  return bases.filter(({ word }) => word !== text);
+}
