@@ -1,1 +1,10 @@
-export {};
+export * from './card';
+export * from './deck';
+export * from './draft';
+export * from './due';
+export * from './duplicates';
+export * from './history';
+export * from './meanings';
+export * from './review-log';
+export * from './schedule';
+export * from './text-keys';
