@@ -1,0 +1,3 @@
+import type { Catalogue } from '@/constants/text/en';
+
+export const leagues: Catalogue['leagues'] = {};
