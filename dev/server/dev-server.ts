@@ -23,11 +23,10 @@ const STAND_INS: ((real: Dependencies) => StandIn | Promise<StandIn>)[] = [
 export type DevServer = { port: number; dependencies: Dependencies; report: [string, string][] };
 
 /** Starts the real server, handing in a stand-in for each part that is not set up. */
-export async function startDevServer(real: Dependencies): Promise<DevServer> {
+export async function startDevServer(real: Dependencies, app = express()): Promise<DevServer> {
   const standIns = await Promise.all(STAND_INS.map((create) => create(real)));
   const dependencies = standIns.reduce((all, { replaces }) => ({ ...all, ...replaces }), real);
 
-  const app = express();
   for (const { routes, seed } of standIns) {
     if (routes) app.use('/dev', cors(), routes);
     await seed?.();

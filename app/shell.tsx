@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
+
+import { WordSheet } from '@/components/lookup/word-sheet';
+import { SaveSheet } from '@/components/save/save-sheet';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useSignInOnExpiry } from '@/hooks/account/use-sign-in-on-expiry';
+import { useSyncTriggers } from '@/hooks/library/use-sync-triggers';
+import { useNotifications } from '@/hooks/notifications/use-notifications';
+import { usePalette } from '@/hooks/use-palette';
+
+import { RootNavigator } from './root-navigator';
+import { StartUp } from './start-up';
+import { navigationTheme, paperTheme } from './themes';
+
+export function Shell() {
+  const palette = usePalette();
+  // Paper's portals sit inside the navigation container, so that a sheet can navigate.
+  return (
+    <NavigationContainer theme={navigationTheme(palette)} documentTitle={{ enabled: false }}>
+      <StatusBar style="auto" />
+      <PaperProvider theme={paperTheme(palette)}>
+        <StartUp>
+          <RootNavigator />
+          <WordSheet />
+          <SaveSheet />
+          <BackgroundWork />
+        </StartUp>
+      </PaperProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+/** What goes on whichever screen shows. */
+function BackgroundWork() {
+  useSyncTriggers();
+  useSignInOnExpiry();
+  useNotifications();
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WordSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AudioFiles } from '@/services/audio/audio-files';
+
+export const browserAudioFiles: AudioFiles = {};

@@ -1,0 +1,3 @@
+import type { Billing } from '@/services/pro/billing';
+
+export const localBilling: Billing = {};

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { failedWith } from '@/services/api/api';
+
+import { useFailure } from './use-failure';
+
+type Options<Input, Result> = {
+  onSuccess?: (result: Result, input: Input) => unknown;
+  /** Return true to say that the failure is dealt with and needs no toast. */
+  onFailure?: (error: Error, input: Input) => boolean;
+};
+
+export type Action<Input, Result> = {
+  run(input: Input): void;
+  isRunning: boolean;
+  /** The server is loading a model, and the action is being tried again. */
+  isWaitingForEngine: boolean;
+  result: Result | undefined;
+  reset(): void;
+};
+
+/** Something that a tap does. It runs once however fast the taps come, and a failure offers Retry. */
+export function useAction<Input = void, Result = void>(
+  work: (input: Input) => Promise<Result>,
+  { onSuccess, onFailure }: Options<Input, Result> = {},
+): Action<Input, Result> {
+  const failure = useFailure();
+  const isBusy = useRef(false);
+  const mutation = useMutation({
+    mutationFn: (input: Input) => work(input),
+    onSuccess: (result, input) => onSuccess?.(result, input),
+  });
+
+  function run(input: Input): void {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    void mutation
+      .mutateAsync(input)
+      .catch((error: Error) => {
+        if (!onFailure?.(error, input)) failure.report(error, () => run(input));
+      })
+      .finally(() => {
+        isBusy.current = false;
+      });
+  }
+
+  return {
+    run,
+    isRunning: mutation.isPending,
+    isWaitingForEngine: mutation.isPending && failedWith(mutation.failureReason, 'engine_loading'),
+    result: mutation.data,
+    reset: mutation.reset,
+  };
+}

@@ -1,0 +1,5 @@
+import { useSessionStore } from '@/stores/session-store';
+
+export function useHasAccount(): boolean {
+  return useSessionStore((session) => session.user !== null);
+}

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions, PHONE } from './test/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/web-build.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    launchOptions: chromiumOptions(),
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,3 @@
+export type PlatformSignIn = object;
+
+export const platformSignIn: PlatformSignIn = {};

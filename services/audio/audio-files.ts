@@ -1,0 +1,3 @@
+export type AudioFiles = object;
+
+export const audioFiles: AudioFiles = {};
