@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
   unreadable_media: 422,
   unsupported_language: 422,
   no_translation: 422,
+  wrong_source_language: 422,
   no_speech: 422,
   quota_exceeded: 429,
   rate_limited: 429,

@@ -16,6 +16,7 @@ export const failures = {
   unreadable_media: 'That recording or photo could not be read.',
   unsupported_language: 'This is not available in that language.',
   no_translation: 'No translation was found. Check the spelling.',
+  wrong_source_language: 'This looks like the other language. Try swapping them.',
   no_speech: 'No speech was heard. Try closer to the microphone.',
   quota_exceeded: 'You have used today’s free messages.',
   rate_limited: 'Too many tries. Wait a moment.',

@@ -18,6 +18,7 @@ export const failures: Catalogue['failures'] = {
   unreadable_media: 'No se pudo leer la grabación o la foto.',
   unsupported_language: 'Esto no está disponible en ese idioma.',
   no_translation: 'No se encontró ninguna traducción. Revisa la ortografía.',
+  wrong_source_language: 'Parece el otro idioma. Prueba a intercambiarlos.',
   no_speech: 'No se oyó ninguna voz. Acércate al micrófono.',
   quota_exceeded: 'Ya usaste los mensajes gratis de hoy.',
   rate_limited: 'Demasiados intentos. Espera un momento.',
