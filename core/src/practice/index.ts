@@ -1,1 +1,5 @@
-export {};
+export * from './entitlement';
+export * from './listening';
+export * from './status';
+export * from './stories';
+export * from './tutor';

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { nothing, type Contract } from '../contract';
+
+/** How long the server waits for the model to write a reply, a listening set or a story. */
+export const PRACTICE_TIMEOUT_MS = 55_000;
+
+export const practiceStatusContract = {
+  method: 'get',
+  path: '/practice',
+  access: 'user',
+  input: nothing,
+  reply: z.object({
+    /** Whether the server has a model for the tutor, listening and stories. */
+    hasModel: z.boolean(),
+    /** Pro users spend none. */
+    freeMessagesLeft: z.int(),
+  }),
+} satisfies Contract;

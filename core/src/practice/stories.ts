@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { nothing, type Contract } from '../contract';
+import { spanSchema } from '../dictionary';
+import { languageSchema } from '../languages';
+import { LEVELS } from '../profile';
+import { userText } from '../text';
+
+export const OPENING_NODE_ID = '1';
+const MAX_NODE_ID_LENGTH = 20;
+
+const storyNodeSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  words: z.array(spanSchema),
+  /** An ending has none. */
+  choices: z.array(z.object({ label: z.string(), nextNodeId: z.string() })),
+});
+export type StoryNode = z.infer<typeof storyNodeSchema>;
+
+const storySummarySchema = z.object({
+  id: z.uuid(),
+  title: z.string(),
+  lang: languageSchema,
+  level: z.enum(LEVELS),
+  currentNodeId: z.string(),
+  /** Stays true when the story is read again. */
+  completed: z.boolean(),
+});
+export type StorySummary = z.infer<typeof storySummarySchema>;
+
+const storySchema = storySummarySchema.extend({ nodes: z.array(storyNodeSchema) });
+export type Story = z.infer<typeof storySchema>;
+
+/** The passages from the opening to this one. A story is a tree, so there is one way there. */
+export function pathTo(nodes: StoryNode[], nodeId: string): StoryNode[] {
+  const parent = nodes.find(({ choices }) =>
+    choices.some(({ nextNodeId }) => nextNodeId === nodeId),
+  );
+  const earlier = parent ? pathTo(nodes, parent.id) : [];
+  return [...earlier, ...nodes.filter(({ id }) => id === nodeId)];
+}
+
+/** The newest first. */
+export const storiesContract = {
+  method: 'get',
+  path: '/stories',
+  access: 'pro',
+  input: nothing,
+  reply: z.object({ stories: z.array(storySummarySchema) }),
+} satisfies Contract;
+
+/** The app makes up the id. Repeating it gives the same story. */
+export const newStoryContract = {
+  method: 'post',
+  path: '/stories',
+  access: 'pro',
+  input: z.object({ id: z.uuid() }),
+  reply: storySchema,
+} satisfies Contract;
+
+export const storyContract = {
+  method: 'get',
+  path: '/stories/:id',
+  access: 'pro',
+  input: z.object({ id: z.uuid() }),
+  reply: storySchema,
+} satisfies Contract;
+
+/** Follows a choice of the current passage, or goes back to the opening. */
+export const storyPlaceContract = {
+  method: 'post',
+  path: '/stories/:id/place',
+  access: 'pro',
+  input: z.object({ id: z.uuid(), nodeId: userText(MAX_NODE_ID_LENGTH) }),
+  reply: z.object({ story: storySchema, xp: z.int() }),
+} satisfies Contract;
