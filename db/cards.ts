@@ -1,7 +1,7 @@
 import {
   backWithMeaning,
   cardTextSchema,
-  NEW_SCHEDULE,
+  newReviewState,
   type Card,
   type CardText,
 } from '@wordwren/core';
@@ -32,14 +32,11 @@ async function insertCard(turn: Turn, deckId: string, text: CardText): Promise<C
     id: cardId,
     deckId,
     ...text,
-    ...NEW_SCHEDULE,
-    dueAt: createdAt,
-    dueDate: turn.today,
+    ...newReviewState(createdAt, turn.today),
     createdAt,
     updatedAt: createdAt,
     textStamp: stamp,
     deckStamp: stamp,
-    scheduleStamp: 0,
   };
   await putCards(turn, [card]);
   await queueChanges(turn, [

@@ -90,9 +90,10 @@ const FIRST_SCHEMA = `
   CREATE TABLE device (
     lastDeckId TEXT,
     clockOffsetMs INTEGER NOT NULL DEFAULT 0,
-    cursorJson TEXT,
-    firstSyncTotal INTEGER,
-    firstSyncReceived INTEGER NOT NULL DEFAULT 0
+    cursorJson TEXT NOT NULL DEFAULT 'null',
+    hasCaughtUp INTEGER NOT NULL DEFAULT 0,
+    rowsExpected INTEGER NOT NULL DEFAULT 0,
+    rowsReceived INTEGER NOT NULL DEFAULT 0
   );
   INSERT INTO device DEFAULT VALUES;
 `;

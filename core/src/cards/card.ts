@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { genderSchema } from '../dictionary';
 import { languageSchema } from '../languages';
+import type { LocalDate } from '../local-date';
 import { MAX_TEXT_LENGTH, userText } from '../text';
 import { dueSchema } from './due';
 import { idSchema, MAX_TRANSLATION_LENGTH, momentSchema, stampSchema } from './fields';
-import { scheduleSchema, type CardStatus } from './schedule';
+import { NEW_SCHEDULE, scheduleSchema, type CardStatus } from './schedule';
 
 export const MAX_FRONT_LENGTH = MAX_TEXT_LENGTH;
 export const MAX_BACK_LENGTH = MAX_TRANSLATION_LENGTH;
@@ -33,6 +34,11 @@ export const reviewStateSchema = z.object({
   scheduleStamp: stampSchema,
 });
 export type ReviewState = z.infer<typeof reviewStateSchema>;
+
+/** A card that has never been graded is due from when it was saved. */
+export function newReviewState(createdAt: string, createdDate: LocalDate): ReviewState {
+  return { ...NEW_SCHEDULE, dueAt: createdAt, dueDate: createdDate, scheduleStamp: 0 };
+}
 
 export const storedCardSchema = z.object({
   id: idSchema,
