@@ -59,7 +59,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
     return { query, newId, syncs, now, today: toLocalDate(now) };
   }
 
-  await connection.execute('PRAGMA foreign_keys = ON');
+  await connection.execute('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY');
   await inTransaction(connection, () => migrate(connection));
 
   return {

@@ -1,5 +1,22 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-export type DatabaseFiles = { open(name: string): Promise<unknown> };
+import type { Connection } from '@/db/connection';
 
-export const databaseFiles: DatabaseFiles = { open: (name) => openDatabaseAsync(name) };
+export type DatabaseFiles = {
+  /** Creates the file if there is none. */
+  open(name: string): Promise<Connection>;
+  /** The file must exist, and be closed. */
+  remove(name: string): Promise<void>;
+};
+
+export const databaseFiles: DatabaseFiles = {
+  async open(name) {
+    const sqlite = await openDatabaseAsync(name);
+    return {
+      execute: (sql) => sqlite.execAsync(sql),
+      query: (sql, values) => sqlite.getAllAsync(sql, values),
+      close: () => sqlite.closeAsync(),
+    };
+  },
+  remove: (name) => deleteDatabaseAsync(name),
+};
