@@ -6,5 +6,5 @@ const { plugins, icon, android, ...shared } = expo;
 module.exports = {
   ...shared,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };

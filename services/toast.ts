@@ -1,5 +1,7 @@
 import Toast from 'react-native-toast-message';
 
+import { useSheetStore } from '@/stores/sheet-store';
+
 const READING_MS = 3500;
 const ACTING_MS = 7000;
 
@@ -15,6 +17,7 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'outlined',
     props: content,
+    position: useSheetStore.getState().open.length > 0 ? 'top' : 'bottom',
     visibilityTime: content.action ? ACTING_MS : READING_MS,
   });
 }

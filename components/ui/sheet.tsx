@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BORDER, DURATION, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
+import { hideToast } from '@/services/toast';
 import { stackSheet, useSheetStore } from '@/stores/sheet-store';
 
 import { Eyebrow } from './eyebrow';
@@ -22,7 +23,11 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
  * late: keep a text field's state in a component inside the sheet.
  */
 export function Sheet(props: Props) {
-  useEffect(() => Keyboard.dismiss(), []);
+  // Either would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
   return (
     <Portal>
       <OpenSheet {...props} />

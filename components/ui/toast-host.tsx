@@ -27,12 +27,13 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
+  const insets = useSafeAreaInsets();
   return (
     <Toast
       config={config}
       type="outlined"
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + LIFT}
+      topOffset={insets.top + SPACE.sm}
+      bottomOffset={insets.bottom + LIFT}
     />
   );
 }
