@@ -18,7 +18,7 @@ export const translationSchema = z.object({
     'stand-in',
     'unchanged',
   ]),
-  warnings: z.array(z.enum(['numbers-changed', 'repetition', 'stand-in'])),
+  warnings: z.array(z.enum(['numbers-changed', 'repetition', 'untranslated', 'stand-in'])),
   reading: z.string().optional(),
   gender: genderSchema.optional(),
   sourceReading: z.string().optional(),
@@ -27,7 +27,10 @@ export const translationSchema = z.object({
   words: z.array(spanSchema),
   /** The English word that links the two languages where they share no sense. */
   viaEnglish: z.string().optional(),
-  /** Set when the text is a word of the target language and not of the source. */
+  /**
+   * Set when the text belongs to the target language and not to the source. If nothing can
+   * translate such a text, the error `wrong_source_language` says the same.
+   */
   suggestedSourceLang: languageSchema.optional(),
 });
 export type Translation = z.infer<typeof translationSchema>;
@@ -39,6 +42,7 @@ const translationQuerySchema = z.object({
   targetLang: languageSchema,
 });
 export type TranslationQuery = z.infer<typeof translationQuerySchema>;
+export type LanguagePair = Omit<TranslationQuery, 'text'>;
 
 export const translateContract = {
   method: 'post',

@@ -7,6 +7,7 @@ import kuromoji, { type IpadicFeatures, type Tokenizer } from 'kuromoji';
 
 const INFLECTING_CLASSES = ['動詞', '形容詞', '助動詞'];
 const LINKING_PARTICLES = ['て', 'で', 'ば'];
+const ASTRAL_CHARACTER = /([\u{10000}-\u{10FFFF}])/u;
 
 /** A word with its endings, such as 食べ, まし and た. The first token holds its `basic_form`. */
 export type JapaneseWord = { span: Span; tokens: IpadicFeatures[] };
@@ -22,7 +23,9 @@ function loadTokeniser(): Promise<Tokenizer<IpadicFeatures>> {
 /** The tokeniser takes 300 MB, so it loads on first use and is shared. */
 export async function tokeniseJapanese(text: string): Promise<IpadicFeatures[]> {
   tokeniser ??= loadTokeniser();
-  return (await tokeniser).tokenize(text);
+  const loaded = await tokeniser;
+  // kuromoji loses text after a run of emoji, so it gets each such character alone.
+  return text.split(ASTRAL_CHARACTER).flatMap((part) => loaded.tokenize(part));
 }
 
 function isEnding(token: IpadicFeatures, previous: IpadicFeatures | undefined): boolean {

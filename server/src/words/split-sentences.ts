@@ -2,7 +2,7 @@ import type { Language } from '@wordwren/core';
 
 /** A title or an initial, whose full stop ends no sentence. */
 const ABBREVIATION =
-  /(?:^|[\s(.])(?:Mrs?|Ms|Dra?|Prof|Sra?|Srta|Mme|Mlle|Sig|Dott|Hr|Fr|St|Mt|Nr|vs|e\.g|i\.e|bzw|ул|(?!I)\p{Lu})\. *$/u;
+  /(?:^|[\s(.])(?:Mrs?|Ms|Dra?|Prof|Sra?|Srta|Mme|Mlle|Sig|Dott|Hr|Fr|St|Mt|Nr|vs|e\.g|i\.e|bzw|z|ул|(?!I)\p{Lu})\. *$/u;
 const ORDINAL = /(?:^|\s)\d{1,2}\. *$/;
 // prettier-ignore
 const DOTTED_ORDINAL_LANGUAGES: Language[] = [

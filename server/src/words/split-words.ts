@@ -13,7 +13,8 @@ export function hasLetters(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
-function segmentSpans(text: string, lang: Language): Span[] {
+/** The whole text cut at word breaks, with its spaces and punctuation. */
+export function segmentSpans(text: string, lang: Language): Span[] {
   return Array.from(segmenter.segment(text)).flatMap(({ segment, index }): Span[] => {
     const end = index + segment.length;
     const elided = ELIDING_LANGUAGES.includes(lang) && ELIDED_WORD.exec(segment)?.[0];

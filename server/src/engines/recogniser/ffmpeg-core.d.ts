@@ -1,13 +1,11 @@
 declare module '@ffmpeg/core' {
-  export type FFmpegCore = {
+  type FFmpegCore = {
     FS: {
       writeFile(path: string, bytes: Uint8Array): void;
       readFile(path: string): Uint8Array;
-      unlink(path: string): void;
     };
     /** Gives the exit code. */
     exec(...args: string[]): number;
-    reset(): void;
     setLogger(logger: (line: { type: string; message: string }) => void): void;
   };
 

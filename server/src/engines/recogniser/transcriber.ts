@@ -2,12 +2,15 @@ import type { Language } from '@wordwren/core';
 
 import { ApiError } from '../../http/api-error';
 import type { Infrastructure } from '../../infrastructure';
+import { hasStuckRepeat } from '../../words/stuck-repeat';
 import { createProcessPool } from '../process-pool';
 import type decodeSpeech from './decoder-worker';
 import type { Recogniser } from './recogniser';
 
 /** How recognisers note sounds that are not speech: [Music], (coughs), *beep*, ♪. */
 const SOUND_NOTE = /\[.*?\]|\(.*?\)|（.*?）|\*.*?\*|[♪♫]/gu;
+/** A learner may well say a word a few times over, but not this often. */
+const STUCK_REPEATS = 6;
 
 /** Takes an m4a, webm or wav file to its words. Silence gives empty text. */
 export type Transcriber = (
@@ -18,6 +21,8 @@ export type Transcriber = (
 
 function spokenWords(transcript: string): string {
   const words = transcript.replace(SOUND_NOTE, ' ').replace(/\s+/g, ' ').trim();
+  if (hasStuckRepeat(words, STUCK_REPEATS))
+    throw new ApiError('engine_failed', 'The recording was not understood. Try again.');
   return /[\p{L}\p{N}]/u.test(words) ? words : '';
 }
 

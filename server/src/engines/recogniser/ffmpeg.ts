@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+import createFFmpegCore from '@ffmpeg/core';
+
+/** FFmpeg says this of a file that is cut short, and still ends well. */
+const CUT_SHORT = /ended prematurely|partial file/i;
+
+// This build expects a web worker's globals.
+Object.assign(globalThis, { self: { location: { href: import.meta.url } } });
+const wasmBinary = readFileSync(createRequire(import.meta.url).resolve('@ffmpeg/core/wasm'));
+
+/**
+ * Converts an m4a, webm or wav file, or gives null if it is broken.
+ * Each file gets a new FFmpeg, so nothing of it stays and a bad one spoils no other.
+ */
+export async function convertAudio(
+  bytes: Uint8Array,
+  outputOptions: string[],
+): Promise<Uint8Array | null> {
+  const ffmpeg = await createFFmpegCore({ wasmBinary });
+  let isCutShort = false;
+  ffmpeg.setLogger(({ message }) => (isCutShort ||= CUT_SHORT.test(message)));
+  ffmpeg.FS.writeFile('input', bytes);
+  // prettier-ignore
+  const exitCode = ffmpeg.exec(
+    '-loglevel', 'error', '-xerror', '-format_whitelist', 'mov,matroska,wav', '-i', 'input', '-vn',
+    ...outputOptions, 'output',
+  );
+  return exitCode === 0 && !isCutShort ? ffmpeg.FS.readFile('output') : null;
+}

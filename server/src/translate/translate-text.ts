@@ -1,0 +1,57 @@
+import type { Translation, TranslationQuery } from '@wordwren/core';
+
+import { languageName } from '../engines/model-server/prompt';
+import { ApiError } from '../http/api-error';
+import { readingOf } from '../words/reading';
+import { hasLetters, splitWords } from '../words/split-words';
+import { MAX_PHRASE_LENGTH } from './dictionary-sentences';
+import { translatePassage, type Sources } from './translate-passage';
+import { isWrongDirection } from './wrong-direction';
+
+type Answer = Omit<Translation, 'words'>;
+
+async function translateUnlisted(
+  sources: Sources,
+  query: TranslationQuery,
+  signal: AbortSignal,
+): Promise<Answer> {
+  if (!(await isWrongDirection(sources.dictionary, query)))
+    return translatePassage(sources, query, signal);
+  try {
+    const answer = await translatePassage(sources, query, signal);
+    return { ...answer, suggestedSourceLang: query.targetLang };
+  } catch (cause) {
+    if (!(cause instanceof ApiError) || cause.retryAfterSeconds) throw cause;
+    const message = `This text looks like ${languageName(query.targetLang)}. Swap the languages.`;
+    throw new ApiError('wrong_source_language', message, { cause });
+  }
+}
+
+async function firstAnswer(
+  sources: Sources,
+  query: TranslationQuery,
+  signal: AbortSignal,
+): Promise<Answer> {
+  const { text, sourceLang, targetLang } = query;
+  if (sourceLang === targetLang || !hasLetters(text))
+    return { translatedText: text, origin: 'unchanged', warnings: [] };
+
+  const mayBeListed = text.length <= MAX_PHRASE_LENGTH && !/[\r\n]/.test(text);
+  const listed = mayBeListed && (await sources.dictionary.translate(query));
+  return listed ? { ...listed, warnings: [] } : translateUnlisted(sources, query, signal);
+}
+
+/** Asks the dictionaries first, since models are weakest on the single words that learners save. */
+export async function translateText(
+  sources: Sources,
+  query: TranslationQuery,
+  signal: AbortSignal,
+): Promise<Translation> {
+  const answer = await firstAnswer(sources, query, signal);
+  return {
+    ...answer,
+    reading: answer.reading ?? (await readingOf(answer.translatedText, query.targetLang)),
+    sourceReading: answer.sourceReading ?? (await readingOf(query.text, query.sourceLang)),
+    words: await splitWords(answer.translatedText, query.targetLang),
+  };
+}
