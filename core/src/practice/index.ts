@@ -2,4 +2,5 @@ export * from './entitlement';
 export * from './listening';
 export * from './status';
 export * from './stories';
+export * from './story-path';
 export * from './tutor';

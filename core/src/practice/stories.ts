@@ -6,7 +6,6 @@ import { languageSchema } from '../languages';
 import { LEVELS } from '../profile';
 import { userText } from '../text';
 
-export const OPENING_NODE_ID = '1';
 const MAX_NODE_ID_LENGTH = 20;
 
 const storyNodeSchema = z.object({
@@ -31,15 +30,6 @@ export type StorySummary = z.infer<typeof storySummarySchema>;
 
 const storySchema = storySummarySchema.extend({ nodes: z.array(storyNodeSchema) });
 export type Story = z.infer<typeof storySchema>;
-
-/** The passages from the opening to this one. A story is a tree, so there is one way there. */
-export function pathTo(nodes: StoryNode[], nodeId: string): StoryNode[] {
-  const parent = nodes.find(({ choices }) =>
-    choices.some(({ nextNodeId }) => nextNodeId === nodeId),
-  );
-  const earlier = parent ? pathTo(nodes, parent.id) : [];
-  return [...earlier, ...nodes.filter(({ id }) => id === nodeId)];
-}
 
 /** The newest first. */
 export const storiesContract = {
