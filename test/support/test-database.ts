@@ -29,6 +29,18 @@ export async function openMemoryConnection(): Promise<Connection> {
   };
 }
 
+/** Databases that outlive being closed, as files do. */
+export function createMemoryFiles() {
+  const files = new Map<string, Connection>();
+  return {
+    async open(name: string) {
+      if (!files.has(name)) files.set(name, await openMemoryConnection());
+      return { ...files.get(name), close: async () => {} };
+    },
+    remove: async (name: string) => void files.delete(name),
+  };
+}
+
 export async function openTestDatabase({ clock = createTestClock(), syncs = true } = {}) {
   const connection = await openMemoryConnection();
   return openDatabase({ connection, clock, newId: randomUUID, syncs });
