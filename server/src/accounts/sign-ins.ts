@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import type { User } from '@wordwren/core';
+import type { SignedIn, User } from '@wordwren/core';
 
-import type { Queryable } from '../database/pool';
+import { queryOne, type Queryable } from '../database/pool';
 import { toUser, USER_COLUMNS, type UserRow } from './users';
 
 const TOKEN_BYTES = 32;
@@ -23,6 +23,20 @@ export async function startSignIn(db: Queryable, userId: string, now: Date): Pro
     now,
   ]);
   return token;
+}
+
+/** The last step of every route that signs in. */
+export async function signIn(db: Queryable, userId: string, now: Date): Promise<SignedIn> {
+  const row = await queryOne<UserRow>(db, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+  return { token: await startSignIn(db, userId, now), user: toUser(row, now) };
+}
+
+export async function endSignIn(db: Queryable, signInId: string): Promise<void> {
+  await db.query('DELETE FROM sign_ins WHERE id = $1', [signInId]);
+}
+
+export async function endAllSignIns(db: Queryable, userId: string): Promise<void> {
+  await db.query('DELETE FROM sign_ins WHERE user_id = $1', [userId]);
 }
 
 export async function findCaller(db: Queryable, token: string, now: Date): Promise<Caller | null> {

@@ -52,3 +52,8 @@ export async function insertUser(
   );
   return toUser(row, now);
 }
+
+/** Every table with a user's rows cascades from `users`. */
+export async function deleteUser(db: Queryable, userId: string): Promise<void> {
+  await db.query('DELETE FROM users WHERE id = $1', [userId]);
+}
