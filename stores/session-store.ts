@@ -1,5 +1,5 @@
 import type { User } from '@wordwren/core';
-import { create } from 'zustand';
+import { create, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { deviceStorage } from './device-storage';
@@ -18,3 +18,11 @@ export const useSessionStore = create<Session>()(
     partialize: ({ user }) => ({ user }),
   }),
 );
+
+/** Empties the store whenever an account leaves the device. A guest who signs in keeps it. */
+export function resetWithAccount<State>(store: StoreApi<State>): void {
+  useSessionStore.subscribe((session, before) => {
+    if (before.user && before.user.id !== session.user?.id)
+      store.setState(store.getInitialState(), true);
+  });
+}

@@ -1,5 +1,28 @@
-import { Screen, TitleBar } from '@/components/ui';
+import { DICTIONARY_CREDITS } from '@wordwren/core';
+
+import { AppText, Notice, Screen, TitleBar } from '@/components/ui';
+import { ENGINE_CREDITS } from '@/constants/engine-credits';
+import { useText } from '@/hooks/use-text';
+
+import { CreditPanel } from './credit-panel';
+import { Section } from './section';
 
 export function CreditsScreen() {
-  return <Screen header={<TitleBar title="Credits" exit="back" />}>{null}</Screen>;
+  const { credits: text, profile } = useText();
+  return (
+    <Screen header={<TitleBar title={profile.credits} exit="back" />}>
+      <AppText colour="muted">{text.thanks}</AppText>
+      <Section title={text.dictionary}>
+        {DICTIONARY_CREDITS.map((credit) => (
+          <CreditPanel key={credit.id} purpose={text.purposes[credit.id]} {...credit} />
+        ))}
+        <Notice message={text.starterDictionary} />
+      </Section>
+      <Section title={text.engines}>
+        {ENGINE_CREDITS.map((credit) => (
+          <CreditPanel key={credit.name} purpose={text.purposes[credit.job]} {...credit} />
+        ))}
+      </Section>
+    </Screen>
+  );
 }

@@ -1,5 +1,42 @@
-import { Screen, TitleBar } from '@/components/ui';
+import { StyleSheet } from 'react-native';
 
-export function SignInScreen() {
-  return <Screen header={<TitleBar title="SignIn" exit="back" />}>{null}</Screen>;
+import { Notice, Row, Screen, TitleBar } from '@/components/ui';
+import { useOpenPrivacyPage } from '@/hooks/account/use-open-privacy-page';
+import type { ScreenProps } from '@/hooks/routes';
+import { useLeaveSignIn } from '@/hooks/sign-in/use-leave-sign-in';
+import { useSignInMethods } from '@/hooks/sign-in/use-sign-in-methods';
+import { useOnline } from '@/hooks/use-online';
+import { useText } from '@/hooks/use-text';
+
+import { PasswordForm } from './password-form';
+import { PlatformButton } from './platform-button';
+import { TextLink } from './text-link';
+import { WrenGreeting } from './wren-greeting';
+
+export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
+  const { signIn: text, profile } = useText();
+  const { emailCode, providers } = useSignInMethods();
+  const { skip } = useLeaveSignIn();
+  const openPrivacyPage = useOpenPrivacyPage();
+  const isOnline = useOnline();
+  const reason = route.params?.reason ?? 'welcome';
+
+  return (
+    <Screen header={<TitleBar title={text.title} exit="back" />}>
+      <WrenGreeting compact {...text.reasons[reason]} />
+      {!isOnline && <Notice tone="offline" message={text.offline} />}
+      <PasswordForm offersCode={emailCode} />
+      {providers.map((provider) => (
+        <PlatformButton key={provider} provider={provider} />
+      ))}
+      <Row wrap gap="none" style={styles.links}>
+        <TextLink label={profile.privacy} onPress={openPrivacyPage} />
+        <TextLink label={reason === 'expired' ? text.later : text.asGuest} onPress={skip} />
+      </Row>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  links: { marginTop: 'auto', justifyContent: 'space-between' },
+});

@@ -1,24 +1,103 @@
+import { onlineManager } from '@tanstack/react-query';
+import { deleteAccountContract, profileSchema, type SignedIn } from '@wordwren/core';
+
 import type { Services } from '@/services/services';
 import { whenLoaded } from '@/stores/device-storage';
 import { useSessionStore } from '@/stores/session-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
+import { deviceProfile } from './device-profile';
+import { createTokenKeeper, type TokenKeeper } from './token-keeper';
+
 export type Account = {
   /** Brings back the last run's sign-in and opens its library. The first screen waits for it. */
   restore(): Promise<void>;
+  /** Takes up a sign-in that the server has granted. */
+  enter(signedIn: SignedIn): Promise<void>;
   /** The server has refused this token. */
   expire(token: string): Promise<void>;
+  /** Keeps the account's library on the device only if it holds unsynced changes. */
+  signOut(): Promise<void>;
+  /** Touches nothing on the device until the server has deleted the account. */
+  delete(): Promise<void>;
 };
 
-export function createAccount({ secrets, library }: Omit<Services, 'account'>): Account {
+type OtherServices = Omit<Services, 'account'>;
+type Parts = OtherServices & { tokens: TokenKeeper };
+
+async function restore({ library, tokens }: Parts): Promise<void> {
+  await Promise.all([whenLoaded(useSessionStore), whenLoaded(useSettingsStore)]);
+  const { user } = useSessionStore.getState();
+  await library.open(user?.id ?? null);
+
+  if (user) {
+    useSessionStore.setState({ token: await tokens.load() });
+  } else if (!useSettingsStore.getState().hasOnboarded) {
+    useSettingsStore.setState({ profile: deviceProfile() });
+    // The iOS keychain outlives the app, so it may hold the token of an earlier install.
+    await tokens.retire();
+  }
+  void tokens.revokeRetired();
+}
+
+async function enter(parts: Parts, { user, token }: SignedIn): Promise<void> {
+  const previous = useSessionStore.getState().user;
+  if (previous?.id !== user.id) {
+    if (previous) await signOut(parts);
+    await parts.library.open(user.id);
+    useSettingsStore.setState({ profile: profileSchema.parse(user) });
+  }
+  // The user is stored first, so that no crash leaves this token beside another's library.
+  await useSessionStore.setState({ user: { id: user.id, email: user.email }, token });
+  await parts.tokens.keep(token);
+  void parts.tokens.revokeRetired();
+}
+
+async function expire({ tokens }: Parts, token: string): Promise<void> {
+  if (useSessionStore.getState().token !== token) return;
+  useSessionStore.setState({ token: null });
+  await tokens.drop();
+}
+
+async function becomeGuest({ queryClient, audio, notifications }: Parts): Promise<void> {
+  useSessionStore.setState({ user: null, token: null });
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.resetQueries();
+  await Promise.all([audio.clearCache(), notifications.clearReminders()]);
+}
+
+async function signOut(parts: Parts): Promise<void> {
+  const { library, tokens } = parts;
+  if ((await library.countUnsynced()) > 0) await library.open(null);
+  else await library.erase();
+  await tokens.retire();
+  void tokens.revokeRetired();
+
+  useSettingsStore.setState(({ profile: { nativeLang, targetLang } }) => ({
+    profile: { ...deviceProfile(), nativeLang, targetLang },
+  }));
+  await becomeGuest(parts);
+}
+
+async function deleteAccount(parts: Parts): Promise<void> {
+  await parts.api.call(deleteAccountContract, {});
+  await parts.library.erase();
+  await parts.tokens.drop();
+  useSettingsStore.setState({ hasOnboarded: false, profile: deviceProfile() });
+  await becomeGuest(parts);
+}
+
+export function createAccount(services: OtherServices): Account {
+  const parts = { ...services, tokens: createTokenKeeper(services) };
+  onlineManager.subscribe((isOnline) => {
+    if (isOnline) void parts.tokens.revokeRetired();
+  });
+
   return {
-    async restore() {
-      await Promise.all([whenLoaded(useSessionStore), whenLoaded(useSettingsStore)]);
-      await library.open(useSessionStore.getState().user?.id ?? null);
-      useSessionStore.setState({ token: await secrets.get('token') });
-    },
-    async expire() {
-      useSessionStore.setState({ token: null });
-    },
+    restore: () => restore(parts),
+    enter: (signedIn) => enter(parts, signedIn),
+    expire: (token) => expire(parts, token),
+    signOut: () => signOut(parts),
+    delete: () => deleteAccount(parts),
   };
 }

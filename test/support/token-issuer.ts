@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-
 import express from 'express';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+
+import { startLoopbackServer } from './loopback-server';
 
 const HEADER = { alg: 'RS256', kid: 'test-key' };
 
@@ -9,14 +9,13 @@ const HEADER = { alg: 'RS256', kid: 'test-key' };
 export async function startTokenIssuer() {
   const { publicKey, privateKey } = await generateKeyPair(HEADER.alg);
   const keys = [{ ...(await exportJWK(publicKey)), ...HEADER, use: 'sig' }];
-  const server = express()
-    .get('/keys', (_request, response) => response.json({ keys }))
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const { url, close } = await startLoopbackServer(
+    express().get('/keys', (_request, response) => response.json({ keys })),
+  );
 
   return {
-    keysUrl: `http://127.0.0.1:${server.address().port}/keys`,
+    keysUrl: `${url}/keys`,
     sign: (claims, key = privateKey) => new SignJWT(claims).setProtectedHeader(HEADER).sign(key),
-    close: () => once(server.close(), 'close'),
+    close,
   };
 }

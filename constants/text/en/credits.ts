@@ -1,1 +1,16 @@
-export const credits = {};
+export const credits = {
+  thanks: 'Wordwren is built on work that these people have shared with everyone.',
+  dictionary: 'Dictionary',
+  starterDictionary:
+    'The starter dictionary of everyday words, phrases and examples was written by a language model, so it may hold mistakes.',
+  engines: 'Models',
+  purposes: {
+    translations: 'Word translations',
+    glosses: 'Definitions',
+    sentences: 'Example sentences',
+    translating: 'Sentence translation',
+    translatingMore: 'Translation of further languages',
+    recognising: 'Speech recognition',
+    scanning: 'Camera scan',
+  },
+};

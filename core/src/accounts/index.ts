@@ -1,2 +1,4 @@
 export * from './contracts';
 export * from './credentials';
+export * from './first-profile';
+export * from './language-pair';

@@ -27,7 +27,9 @@ export async function startSignIn(db: Queryable, userId: string, now: Date): Pro
 
 /** The last step of every route that signs in. */
 export async function signIn(db: Queryable, userId: string, now: Date): Promise<SignedIn> {
-  const row = await queryOne<UserRow>(db, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+  const row = await queryOne<UserRow>(db, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [
+    userId,
+  ]);
   return { token: await startSignIn(db, userId, now), user: toUser(row, now) };
 }
 

@@ -1,0 +1,25 @@
+import { Linking } from 'react-native';
+
+import { ListRow, Pill, Row } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+
+type Props = {
+  purpose: string;
+  name: string;
+  authors: string;
+  url: string;
+  licence: string;
+  licenceUrl?: string;
+};
+
+export function CreditPanel({ purpose, name, authors, url, licence, licenceUrl = url }: Props) {
+  const open = useAction((address: string) => Linking.openURL(address)).run;
+  return (
+    <ListRow title={purpose} subtitle={authors}>
+      <Row wrap gap="sm">
+        <Pill label={name} icon="open-outline" onPress={() => open(url)} />
+        <Pill label={licence} icon="document-text-outline" onPress={() => open(licenceUrl)} />
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Profile } from '@wordwren/core';
+import { Linking } from 'react-native';
+
+import { IconTile, Notice } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useProfile } from '@/hooks/use-profile';
+import { useServices } from '@/hooks/use-services';
+import { useText } from '@/hooks/use-text';
+
+import { NOTICE_TILES } from './notice-tiles';
+import { ReminderTimeSelect } from './reminder-time-select';
+import { Section } from './section';
+import { SwitchRow } from './switch-row';
+
+const SWITCHES = Object.keys(NOTICE_TILES) as (keyof typeof NOTICE_TILES)[];
+
+type Props = { onChange: (fields: Partial<Profile>) => void };
+
+export function NotificationsSection({ onChange }: Props) {
+  const { common, profile: text } = useText();
+  const { notifications } = useServices();
+  const profile = useProfile();
+  const permission = useAction(() => notifications.requestPermission());
+
+  function change(field: keyof Profile, isOn: boolean) {
+    onChange({ [field]: isOn });
+    if (isOn) permission.run();
+  }
+
+  return (
+    <Section title={text.notifications}>
+      {permission.result === false && (
+        <Notice
+          tone="warning"
+          message={text.notificationsOff}
+          action={{ label: common.openSettings, onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      {SWITCHES.map((field) => (
+        <SwitchRow
+          key={field}
+          leading={<IconTile {...NOTICE_TILES[field]} />}
+          {...text.notices[field]}
+          isOn={profile[field]}
+          onChange={(isOn) => change(field, isOn)}
+        />
+      ))}
+      <ReminderTimeSelect
+        value={profile.reminderTime}
+        onChange={(reminderTime) => onChange({ reminderTime })}
+      />
+    </Section>
+  );
+}
