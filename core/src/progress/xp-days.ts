@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { localDateSchema, type LocalDate } from '../local-date';
 import { deriveStreak, streakSchema } from './streak';
 
+/** How many distinct cards were reviewed on a day. */
+export type ReviewDay = { date: LocalDate; cardsReviewed: number };
+
 const xpDaySchema = z.object({ date: localDateSchema, xp: z.int() });
 export type XpDay = z.infer<typeof xpDaySchema>;
 

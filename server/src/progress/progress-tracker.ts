@@ -1,28 +1,51 @@
-import type { LocalDate, User } from '@wordwren/core';
+import type { ReviewDay, User } from '@wordwren/core';
 
 import type { Queryable } from '../database/pool';
 import type { Infrastructure } from '../infrastructure';
 import type { Notifier } from '../notices/notifier';
+import { lockUser } from '../sync/sync-state';
+import { unlockAchievements } from './achievements';
+import { updateLeagueEntry } from './league-membership';
+import { payForActivity, payForReviews, type Activity } from './xp-events';
 
-/** Keeps XP, league standing and achievements in step, inside the caller's transaction. */
+/**
+ * Keeps XP, league standing and achievements in step, inside the caller's transaction. Other users
+ * may wait on that transaction to join a league, so it must do nothing slow afterwards.
+ */
 export type ProgressTracker = {
-  /** Pays for the activity with this id once, within its daily cap, and returns the XP paid. */
-  awardXp(
-    tx: Queryable,
-    user: User,
-    activity: { source: 'tutor' | 'listening' | 'story' | 'pronunciation'; id: string },
-  ): Promise<number>;
-  /** Follows a sync that changed cards or logs: `days` has the distinct cards reviewed on each day that it touched. */
-  recordStudy(
-    tx: Queryable,
-    user: User,
-    days: { date: LocalDate; cardsReviewed: number }[],
-  ): Promise<void>;
+  /** Pays for the activity with this id once, within its daily cap. A retry returns the same XP. */
+  awardXp(tx: Queryable, user: User, activity: Activity): Promise<number>;
+  /** Follows a sync that changed cards or logs, with the new count of each day that it touched. */
+  recordStudy(tx: Queryable, user: User, days: ReviewDay[]): Promise<void>;
 };
 
 export function createProgressTracker(
-  _infrastructure: Infrastructure,
-  _notifier: Notifier,
+  { clock }: Pick<Infrastructure, 'clock'>,
+  notifier: Pick<Notifier, 'queue'>,
 ): ProgressTracker {
-  return { awardXp: async () => 0, recordStudy: async () => {} };
+  async function updateRewards(tx: Queryable, user: User, now: Date): Promise<void> {
+    await updateLeagueEntry(tx, user.id, now);
+    const unlocked = await unlockAchievements(tx, user, now);
+    await notifier.queue(
+      tx,
+      unlocked.map((achievement) => ({ kind: 'achievement', userId: user.id, achievement })),
+    );
+  }
+
+  return {
+    async awardXp(tx, user, activity) {
+      const now = clock.now();
+      await lockUser({ tx, userId: user.id }, now);
+      const xp = await payForActivity(tx, user, activity, now);
+      await updateRewards(tx, user, now);
+      return xp;
+    },
+
+    async recordStudy(tx, user, days) {
+      const now = clock.now();
+      await lockUser({ tx, userId: user.id }, now);
+      await payForReviews(tx, user, days, now);
+      await updateRewards(tx, user, now);
+    },
+  };
 }
