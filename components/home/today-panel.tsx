@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, Column, Panel, ProgressRing, Row } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
+import { countDue } from '@/db/review-queue';
+import { useLibraryQuery } from '@/hooks/library/use-library-query';
+import { useAppNavigation, useOpenTab } from '@/hooks/routes';
+import { useHasAccount } from '@/hooks/use-has-account';
+import { useProfile } from '@/hooks/use-profile';
+import { useText } from '@/hooks/use-text';
+
+const RING_SIZE = 74;
+
+type Props = { todayXp: number };
+
+export function TodayPanel({ todayXp }: Props) {
+  const { home } = useText();
+  const { dailyGoalXp } = useProfile();
+  const { data: due } = useLibraryQuery(['due', null], (db) => countDue(db, null));
+
+  return (
+    <Panel fill="primary" style={styles.panel}>
+      <Row>
+        <Column grow gap="none">
+          <AppText variant="headline" colour="onFill">
+            {due ? home.cardsDue(due.dueCount) : home.today}
+          </AppText>
+          <AppText colour="onFill">{home.xpToday(todayXp, dailyGoalXp)}</AppText>
+          {due && due.newWaiting > 0 && (
+            <AppText variant="caption" colour="onFill">
+              {home.newWaiting(due.newWaiting)}
+            </AppText>
+          )}
+        </Column>
+        <ProgressRing fraction={todayXp / dailyGoalXp} label={home.dailyGoal} size={RING_SIZE}>
+          <AppText variant="button" allowFontScaling={false}>
+            {todayXp}
+          </AppText>
+        </ProgressRing>
+      </Row>
+      <NextStepButton isCaughtUp={due?.dueCount === 0} />
+    </Panel>
+  );
+}
+
+function NextStepButton({ isCaughtUp }: { isCaughtUp: boolean }) {
+  const { home } = useText();
+  const hasAccount = useHasAccount();
+  const { navigate } = useAppNavigation();
+  const openTab = useOpenTab();
+
+  if (!hasAccount) {
+    return <Button tone="plain" label={home.signInToSave} onPress={() => navigate('SignIn')} />;
+  }
+  if (isCaughtUp) {
+    const openTranslate = () => openTab({ screen: 'Translate' });
+    return <Button tone="plain" icon="search" label={home.findWords} onPress={openTranslate} />;
+  }
+  return (
+    <Button tone="plain" icon="play" label={home.startReview} onPress={() => navigate('Review')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: SPACE.lg, gap: SPACE.lg },
+});
