@@ -1,4 +1,4 @@
-import { MAX_BACK_LENGTH, MAX_SYNC_CHANGES } from '@wordwren/core';
+import { MAX_BACK_LENGTH, MAX_SYNC_CHANGES, NEW_CARDS_PER_DAY } from '@wordwren/core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { findCard } from '@/db/card-list';
@@ -14,6 +14,8 @@ import { createDevice } from '@/test/support/test-device';
 import { noRateLimits, startTestServer } from '@/test/support/test-server';
 
 import { exchange } from './exchange';
+
+const WEEK_MS = 7 * 86_400_000;
 
 let server, account, device, other, deckId, card;
 
@@ -48,12 +50,13 @@ test('pulling one row a page breaks no foreign key', async () => {
 });
 
 test('a new device can review before its logs come, shows progress, and resumes', async () => {
+  device.clock.errorMs = -WEEK_MS;
   await gradeCard(device.db, await addCard(device.db, deckId, 'tren'), 'good');
   await device.sync();
   expect(await readSyncStatus(other.db)).toMatchObject({ firstSyncProgress: 0 });
 
   await other.syncOnce(3);
-  expect(await countDue(other.db, null)).toMatchObject({ dueCount: 1 });
+  expect(await countDue(other.db, null)).toMatchObject({ dueCount: 2 });
   expect((await other.contents()).reviewLogs).toEqual([]);
 
   await expect(exchange(other.db, () => Promise.reject(new Error('Cut off')))).rejects.toThrow();
@@ -61,6 +64,16 @@ test('a new device can review before its logs come, shows progress, and resumes'
   await other.syncOnce(3);
   expect(await readSyncStatus(other.db)).toMatchObject({ firstSyncProgress: null });
   expect(await other.contents()).toEqual(await device.contents());
+});
+
+test('a new device keeps to the daily new-card limit from its first page', async () => {
+  for (let index = 0; index < NEW_CARDS_PER_DAY; index++) {
+    await gradeCard(device.db, await addCard(device.db, deckId, `word ${index}`), 'good');
+  }
+  await device.sync();
+
+  await other.syncOnce(2);
+  expect(await countDue(other.db, null)).toEqual({ dueCount: 0, newWaiting: 1 });
 });
 
 test('a deleted card that a stale device reviews is gone everywhere', async () => {

@@ -86,13 +86,3 @@ export async function readRows(owner: Owner, page: Page, named: RowIds): Promise
     undoneLogs: logs.gone,
   };
 }
-
-export async function countRows(owner: Owner): Promise<number> {
-  const counts = await queryOwned<{ count: number }>(
-    owner,
-    Object.values(TABLES)
-      .map(({ name }) => `SELECT count(*) FROM ${name} WHERE user_id = $1`)
-      .join(' UNION ALL '),
-  );
-  return counts.reduce((total, { count }) => total + count, 0);
-}

@@ -4,7 +4,8 @@ import { inTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { route, type Call, type Route } from '../http/route';
 import { countChangedDays, favoriteDeckNotices } from './effects';
-import { countRows, planPage, readRows } from './pull';
+import { countRows, withRecentFirstGradings } from './first-sync';
+import { planPage, readRows } from './pull';
 import { pushChanges } from './push';
 import { lockUser } from './sync-state';
 
@@ -17,24 +18,27 @@ async function answerSync(
   { user: { id: userId }, signInId, input }: Call<typeof syncContract>,
 ): Promise<SyncReply> {
   const owner = { tx, userId };
-  const storedUser = await lockUser(owner, clock.now());
+  const now = clock.now();
+  const storedUser = await lockUser(owner, now);
 
-  const { batch, state, namedIds, refused } = await pushChanges(owner, input.changes, clock.now());
+  const { batch, state, namedIds, refused } = await pushChanges(owner, input.changes, now);
   const user = { ...storedUser, ...batch.changedProfile };
   if (batch.cards.changed().length > 0) {
     await progress.recordStudy(tx, user, await countChangedDays(owner, batch));
     await notifier.queue(tx, await favoriteDeckNotices(owner, batch, signInId));
   }
 
+  const isNewDevice = input.cursor === null;
+  const extraIds = isNewDevice ? await withRecentFirstGradings(owner, namedIds, now) : namedIds;
   const page = await planPage(owner, input, state.lastSeq);
   return {
     refused,
-    rows: await readRows(owner, page, namedIds),
+    rows: await readRows(owner, page, extraIds),
     profile: profileSchema.parse(user),
     profileStamp: Math.max(0, ...Object.values(state.profileStamps)),
     cursor: page.to,
     hasMore: page.hasMore,
-    totalRows: input.cursor ? null : await countRows(owner),
+    totalRows: isNewDevice ? await countRows(owner) : null,
     serverTime: clock.now().getTime(),
   };
 }
