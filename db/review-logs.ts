@@ -1,9 +1,7 @@
-import type { LocalDate, ReviewLog } from '@wordwren/core';
+import type { ReviewDay, ReviewLog } from '@wordwren/core';
 
 import type { Database, Turn } from './database';
 import { JSON_LIST, putRows, queryOne } from './statements';
-
-export type ReviewDay = { date: LocalDate; cardsReviewed: number };
 
 async function recountDays(turn: Turn, logs: ReviewLog[]): Promise<void> {
   if (logs.length === 0) return;

@@ -1,16 +1,14 @@
-import type { Deck, LocalDate } from '@wordwren/core';
+import type { Deck, ReviewDay } from '@wordwren/core';
 
 import type { Notice } from '../notices/notifier';
 import type { Batch } from './batch';
 import { queryOwned, readRecords, type Owner } from './tables';
 
-type StudyDay = { date: LocalDate; cardsReviewed: number };
-
 /** The distinct cards reviewed on each day whose logs the batch changed. */
-export async function countChangedDays(owner: Owner, batch: Batch): Promise<StudyDay[]> {
+export async function countChangedDays(owner: Owner, batch: Batch): Promise<ReviewDay[]> {
   const dates = [...new Set(batch.logs.changed().map((log) => log.reviewDate))];
   if (dates.length === 0) return [];
-  return queryOwned<StudyDay>(
+  return queryOwned<ReviewDay>(
     owner,
     `SELECT date, (
        SELECT count(DISTINCT card_id) FROM review_logs

@@ -5,9 +5,11 @@ import type {
   ReviewLog,
   StoredCard,
   SyncCursor,
+  SyncReply,
 } from '@wordwren/core';
 
 import type { RowIds } from './batch';
+import { countRows, withRecentFirstGradings } from './first-sync';
 import { queryOwned, selectList, TABLES, type Owner, type TableKey } from './tables';
 
 /**
@@ -19,12 +21,14 @@ const PULL_ORDER: TableKey[] = ['decks', 'cards', 'history', 'logs'];
 const MAX_ROWS_A_PAGE = { decks: Infinity, cards: 1000, history: 500, logs: Infinity };
 const START: SyncCursor = { decks: 0, cards: 0, history: 0, logs: 0 };
 
+type PageRequest = { cursor: SyncCursor | null; pageRows: number };
+
 /** The rows after `from`, up to and including `to`. */
 type Page = { from: SyncCursor; to: SyncCursor; hasMore: boolean };
 
-export async function planPage(
+async function planPage(
   owner: Owner,
-  { cursor, pageRows }: { cursor: SyncCursor | null; pageRows: number },
+  { cursor, pageRows }: PageRequest,
   lastSeq: number,
 ): Promise<Page> {
   const from = cursor ?? START;
@@ -70,7 +74,7 @@ async function readTable<Row extends { id: string }>(
 }
 
 /** The page, with the rows that the request named and the decks of all their cards. */
-export async function readRows(owner: Owner, page: Page, named: RowIds): Promise<PulledRows> {
+async function readRows(owner: Owner, page: Page, named: RowIds): Promise<PulledRows> {
   const cards = await readTable<StoredCard>(owner, 'cards', page, named.cards);
   const deckIds = [...named.decks, ...cards.kept.map((card) => card.deckId)];
   const decks = await readTable<Deck>(owner, 'decks', page, deckIds);
@@ -84,5 +88,21 @@ export async function readRows(owner: Owner, page: Page, named: RowIds): Promise
     deletedHistoryIds: history.gone.map(({ id }) => id),
     logs: logs.kept,
     undoneLogs: logs.gone,
+  };
+}
+
+export async function pullRows(
+  owner: Owner,
+  request: PageRequest,
+  { lastSeq, namedIds, now }: { lastSeq: number; namedIds: RowIds; now: Date },
+): Promise<Pick<SyncReply, 'rows' | 'cursor' | 'hasMore' | 'totalRows'>> {
+  const isNewDevice = request.cursor === null;
+  const extraIds = isNewDevice ? await withRecentFirstGradings(owner, namedIds, now) : namedIds;
+  const page = await planPage(owner, request, lastSeq);
+  return {
+    rows: await readRows(owner, page, extraIds),
+    cursor: page.to,
+    hasMore: page.hasMore,
+    totalRows: isNewDevice ? await countRows(owner) : null,
   };
 }

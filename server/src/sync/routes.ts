@@ -1,11 +1,10 @@
-import { profileSchema, syncContract, type SyncReply } from '@wordwren/core';
+import { syncContract, type SyncReply } from '@wordwren/core';
 
 import { inTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { route, type Call, type Route } from '../http/route';
 import { countChangedDays, favoriteDeckNotices } from './effects';
-import { countRows, withRecentFirstGradings } from './first-sync';
-import { planPage, readRows } from './pull';
+import { pullRows } from './pull';
 import { pushChanges } from './push';
 import { lockUser } from './sync-state';
 
@@ -23,22 +22,19 @@ async function answerSync(
 
   const { batch, state, namedIds, refused } = await pushChanges(owner, input.changes, now);
   const user = { ...storedUser, ...batch.changedProfile };
+  const pulled = await pullRows(owner, input, { lastSeq: state.lastSeq, namedIds, now });
+
+  // This comes last, because other users may wait on it to join a league.
   if (batch.cards.changed().length > 0) {
-    await progress.recordStudy(tx, user, await countChangedDays(owner, batch));
     await notifier.queue(tx, await favoriteDeckNotices(owner, batch, signInId));
+    await progress.recordStudy(tx, user, await countChangedDays(owner, batch));
   }
 
-  const isNewDevice = input.cursor === null;
-  const extraIds = isNewDevice ? await withRecentFirstGradings(owner, namedIds, now) : namedIds;
-  const page = await planPage(owner, input, state.lastSeq);
   return {
+    ...pulled,
     refused,
-    rows: await readRows(owner, page, extraIds),
-    profile: profileSchema.parse(user),
+    profile: syncContract.reply.shape.profile.parse(user),
     profileStamp: Math.max(0, ...Object.values(state.profileStamps)),
-    cursor: page.to,
-    hasMore: page.hasMore,
-    totalRows: isNewDevice ? await countRows(owner) : null,
     serverTime: clock.now().getTime(),
   };
 }
