@@ -59,7 +59,6 @@ CREATE TABLE listening_sets (
   questions jsonb NOT NULL,
   right_answers integer[] NOT NULL,
   answers integer[],
-  xp integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );

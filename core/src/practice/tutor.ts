@@ -67,5 +67,5 @@ export const tutorMessageContract = {
     scenario: z.enum(SCENARIOS),
     text: userText(MAX_MESSAGE_LENGTH),
   }),
-  reply: z.object({ turn: turnSchema, xp: z.int() }),
+  reply: turnSchema,
 } satisfies Contract;

@@ -17,7 +17,7 @@ export const LISTENING_SETS = [
   [
     { sentence: 's134', right: 'bread', wrong: 'milk cheese fruit' },
     { sentence: 's20', right: 'soup', wrong: 'rice meat chicken' },
-    { sentence: 's34', right: 'garden', wrong: 'park village forest' },
+    { sentence: 's34', right: 'garden', wrong: 'valley village forest' },
   ],
   [
     { sentence: 's46', right: 'taxi', wrong: 'bus car bicycle' },

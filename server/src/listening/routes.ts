@@ -1,22 +1,13 @@
-import {
-  listeningAnswersContract,
-  newListeningSetContract,
-  type ListeningMarks,
-} from '@wordwren/core';
+import { listeningAnswersContract, newListeningSetContract } from '@wordwren/core';
 
 import { inTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { route, type Route } from '../http/route';
 import { requireModel } from '../practice/ask-for-learner';
-import { findSet, lockMarking, storeAnswers, storeSet } from './sets';
+import { findSet, storeAnswers, storeSet } from './sets';
 import { writeSet } from './write-set';
 
 const SETS_PER_MINUTE = 20;
-
-function withScore(marks: Omit<ListeningMarks, 'score'>): ListeningMarks {
-  const right = marks.answers.filter((answer, index) => answer === marks.rightAnswers[index]);
-  return { ...marks, score: right.length };
-}
 
 export function listeningRoutes({ db, clock, modelServer, progress }: Dependencies): Route[] {
   return [
@@ -32,15 +23,12 @@ export function listeningRoutes({ db, clock, modelServer, progress }: Dependenci
       { perMinute: SETS_PER_MINUTE },
     ),
 
-    route(listeningAnswersContract, ({ user, input: { id, answers } }) =>
+    route(listeningAnswersContract, ({ user, input: { id, answers: sent } }) =>
       inTransaction(db, async (tx) => {
-        const key = { userId: user.id, id };
-        const marking = await lockMarking(tx, key);
-        if (marking.answers) return withScore({ ...marking, answers: marking.answers });
-
+        const { answers, rightAnswers } = await storeAnswers(tx, { userId: user.id, id }, sent);
+        const score = answers.filter((answer, index) => answer === rightAnswers[index]).length;
         const xp = await progress.awardXp(tx, user, { source: 'listening', id });
-        await storeAnswers(tx, key, { answers, xp });
-        return withScore({ ...marking, answers, xp });
+        return { answers, rightAnswers, score, xp };
       }),
     ),
   ];

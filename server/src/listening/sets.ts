@@ -8,7 +8,7 @@ import type { WrittenSet } from './write-set';
 const SET_COLUMNS = 'id, lang, native_lang AS "nativeLang", level, passage, words, questions';
 
 type SetKey = { userId: string; id: string };
-type Marking = { rightAnswers: number[]; answers: number[] | null; xp: number };
+type Answered = Pick<ListeningMarks, 'answers' | 'rightAnswers'>;
 
 export async function findSet(
   db: Queryable,
@@ -42,25 +42,17 @@ export function storeSet(
   );
 }
 
-export async function lockMarking(tx: Queryable, { userId, id }: SetKey): Promise<Marking> {
-  const { rows } = await tx.query<Marking>(
-    `SELECT right_answers AS "rightAnswers", answers, xp FROM listening_sets
-     WHERE user_id = $1 AND id = $2 FOR UPDATE`,
-    [userId, id],
-  );
-  if (!rows[0]) throw new ApiError('not_found', 'There is no such listening set.');
-  return rows[0];
-}
-
+/** Returns the answers that stand, which are the first that were sent. */
 export async function storeAnswers(
   tx: Queryable,
   { userId, id }: SetKey,
-  { answers, xp }: Pick<ListeningMarks, 'answers' | 'xp'>,
-): Promise<void> {
-  await tx.query('UPDATE listening_sets SET answers = $3, xp = $4 WHERE user_id = $1 AND id = $2', [
-    userId,
-    id,
-    answers,
-    xp,
-  ]);
+  answers: number[],
+): Promise<Answered> {
+  const { rows } = await tx.query<Answered>(
+    `UPDATE listening_sets SET answers = coalesce(answers, $3) WHERE user_id = $1 AND id = $2
+     RETURNING answers, right_answers AS "rightAnswers"`,
+    [userId, id, answers],
+  );
+  if (!rows[0]) throw new ApiError('not_found', 'There is no such listening set.');
+  return rows[0];
 }

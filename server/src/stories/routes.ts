@@ -46,10 +46,10 @@ export function storyRoutes({ db, clock, modelServer, progress }: Dependencies):
       const story = await readStory(user.id, id);
       if (!canMoveTo(story, nodeId))
         throw new ApiError('conflict', 'No choice leads there from the current passage.');
-      const completes = isEnding(story, nodeId);
+      const completes = !story.completed && isEnding(story, nodeId);
       return inTransaction(db, async (tx) => ({
-        xp: completes ? await progress.awardXp(tx, user, { source: 'story', id }) : 0,
         story: await storePlace(tx, { userId: user.id, id }, { nodeId, completes }),
+        xp: completes ? await progress.awardXp(tx, user, { source: 'story', id }) : 0,
       }));
     }),
   ];

@@ -1,4 +1,4 @@
-import type { ReplyOf, tutorMessageContract } from '@wordwren/core';
+import type { Turn, tutorMessageContract } from '@wordwren/core';
 
 import { inTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
@@ -16,7 +16,7 @@ export async function answerMessage(
     input: { id, conversationId, scenario, text },
     signal,
   }: Call<typeof tutorMessageContract>,
-): Promise<ReplyOf<typeof tutorMessageContract>> {
+): Promise<Turn> {
   const { db, clock, progress } = dependencies;
   const model = requireModel(dependencies.modelServer);
   const [answered, begun, history] = await Promise.all([
@@ -24,7 +24,7 @@ export async function answerMessage(
     findSetting(db, user.id, conversationId),
     readTurns(db, user.id, conversationId, REMEMBERED_TURNS),
   ]);
-  if (answered) return { turn: answered, xp: 0 };
+  if (answered) return answered;
 
   const setting = begun ?? {
     id: conversationId,
@@ -36,7 +36,6 @@ export async function answerMessage(
   try {
     const reply = await writeReply(model, { setting, level: user.level, history, text, signal });
     return await inTransaction(db, async (tx) => {
-      const xp = await progress.awardXp(tx, user, { source: 'tutor', id });
       const turn = await storeTurn(tx, {
         userId: user.id,
         setting,
@@ -44,7 +43,8 @@ export async function answerMessage(
         now: clock.now(),
       });
       await reservation?.spend(tx);
-      return { turn, xp };
+      await progress.awardXp(tx, user, { source: 'tutor', id });
+      return turn;
     });
   } catch (error) {
     await reservation?.release();
