@@ -11,7 +11,9 @@ export const sync: Catalogue['sync'] = {
         ? `Vuelve a iniciar sesión para sincronizar ${changes(waiting)}`
         : 'Vuelve a iniciar sesión para sincronizar',
     offline: (waiting) =>
-      `Sin conexión · ${waiting > 0 ? changes(waiting) : 'nada'} por sincronizar`,
+      waiting > 0
+        ? `Sin conexión · ${changes(waiting)} por sincronizar`
+        : 'Sin conexión · sincronización en pausa',
     firstSync: () => 'Descargando tus tarjetas y repasos',
     refused: (refused) => `El servidor rechazó ${changes(refused)}; no se ha perdido nada`,
     waiting: (waiting) => `${changes(waiting)} por sincronizar`,
