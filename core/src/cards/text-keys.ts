@@ -38,7 +38,8 @@ function lowerCase(text: string, lang?: Language): string {
   return dotless.replaceAll('İ', 'i').toLowerCase();
 }
 
-function withoutOptionalMarks(text: string): string {
+/** Takes lower-case text, and returns it decomposed. */
+export function withoutOptionalMarks(text: string): string {
   return text
     .normalize('NFD')
     .replace(CYRILLIC_STRESS, '')
