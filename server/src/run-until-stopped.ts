@@ -1,6 +1,6 @@
 type Running = { close(): Promise<void> };
 
-function explain(error: unknown): string {
+export function explain(error: unknown): string {
   const { code, message, port } = error as NodeJS.ErrnoException & { port?: number };
   if (code === 'EADDRINUSE')
     return `Port ${port} is taken. Stop what uses it, or set PORT to a free one.`;
