@@ -62,6 +62,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   ...layerRules,
   forbidImports(['index.ts']),
   forbidImports(['server/**'], {

@@ -1,6 +1,7 @@
 export { AppText } from './app-text';
 export { Button } from './button';
 export { ConfirmSheet } from './confirm-sheet';
+export { DoubleTapGuard } from './double-tap-guard';
 export { EmptyState } from './empty-state';
 export { Eyebrow } from './eyebrow';
 export { FormField } from './form-field';

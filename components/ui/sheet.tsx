@@ -1,15 +1,18 @@
-import { useEffect, useId, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useId, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BORDER, DURATION, RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { useCurrentRoute } from '@/hooks/use-current-route';
 import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
 import { hideToast } from '@/services/toast';
 import { stackSheet, useSheetStore } from '@/stores/sheet-store';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { Eyebrow } from './eyebrow';
 
 const SCRIM_OPACITY = 0.6;
@@ -18,16 +21,21 @@ const OPENING = { duration: DURATION.normal, dampingRatio: 1 };
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
 /**
- * A bottom sheet, open for as long as it is rendered. It is drawn in a portal rather than a native
- * modal, so that toasts show above it and one sheet can follow another. A portal renders a moment
- * late: keep a text field's state in a component inside the sheet.
+ * A bottom sheet, open while it is rendered and its screen is on top. It is drawn in a portal rather
+ * than a native modal, so that toasts show above it and one sheet can follow another. A portal
+ * renders a moment late: keep a text field's state in a component inside the sheet.
  */
 export function Sheet(props: Props) {
+  const currentScreen = useCurrentRoute('key');
+  const [ownScreen] = useState(use(NavigationRouteContext)?.key ?? currentScreen);
+
   // Either would cover the sheet.
   useEffect(() => {
     Keyboard.dismiss();
     hideToast();
   }, []);
+
+  if (currentScreen !== ownScreen) return null;
   return (
     <Portal>
       <OpenSheet {...props} />
@@ -53,7 +61,8 @@ function OpenSheet({ title, onClose, children }: Props) {
   }, []);
 
   return (
-    <View
+    <DoubleTapGuard
+      after={title}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -84,7 +93,7 @@ function OpenSheet({ title, onClose, children }: Props) {
           {children}
         </ScrollView>
       </ActionSheet>
-    </View>
+    </DoubleTapGuard>
   );
 }
 
