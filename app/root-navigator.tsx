@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AchievementsScreen } from '@/components/achievements/achievements-screen';
+import { AddCardScreen } from '@/components/card-editor/add-card-screen';
+import { EditCardScreen } from '@/components/card-editor/edit-card-screen';
 import { DeckScreen } from '@/components/decks/deck-screen';
 import { HistoryScreen } from '@/components/history/history-screen';
 import { ListeningScreen } from '@/components/listening/listening-screen';
@@ -41,6 +43,8 @@ export function RootNavigator() {
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="Deck" component={DeckScreen} />
+            <Stack.Screen name="AddCard" component={AddCardScreen} />
+            <Stack.Screen name="EditCard" component={EditCardScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
             <Stack.Screen name="Tutor" component={TutorScreen} />
             <Stack.Screen name="Conversation" component={ConversationScreen} />

@@ -8,6 +8,7 @@ import { ToastHost } from '@/components/ui/toast-host';
 import { useSignInOnExpiry } from '@/hooks/account/use-sign-in-on-expiry';
 import { useSyncTriggers } from '@/hooks/library/use-sync-triggers';
 import { useNotifications } from '@/hooks/notifications/use-notifications';
+import { useAudioAhead } from '@/hooks/review/use-audio-ahead';
 import { usePalette } from '@/hooks/use-palette';
 
 import { RootNavigator } from './root-navigator';
@@ -38,5 +39,6 @@ function BackgroundWork() {
   useSyncTriggers();
   useSignInOnExpiry();
   useNotifications();
+  useAudioAhead();
   return null;
 }

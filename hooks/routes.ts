@@ -31,6 +31,8 @@ export type StackRoutes = {
   Scan: { sourceLang: Language; targetLang: Language };
   /** `cardId` opens that card. */
   Deck: { deckId: string; cardId?: string };
+  AddCard: { deckId: string };
+  EditCard: { cardId: string };
   /** Every deck, unless one is named. */
   Review: { deckId: string } | undefined;
   Tutor: undefined;

@@ -1,5 +1,6 @@
 import { achievements } from './achievements';
 import { audio } from './audio';
+import { cardEditor } from './card-editor';
 import { common } from './common';
 import { credits } from './credits';
 import { decks } from './decks';
@@ -27,6 +28,7 @@ import { tutor } from './tutor';
 export const en = {
   achievements,
   audio,
+  cardEditor,
   common,
   credits,
   decks,

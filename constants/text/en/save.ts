@@ -1,1 +1,32 @@
-export const save = {};
+export const save = {
+  saveAsCard: 'Save as card',
+  saveNamed: (front: string) => `Save “${front}” as a card`,
+  isSaved: (front: string) => `“${front}” is saved`,
+  chooser: {
+    confirm: (deck: string) => `Save to ${deck}`,
+    noDeck: 'Cards are kept in decks. Create your first one.',
+    createAndConfirm: 'Create deck and save',
+  },
+  savedTo: (deck: string) => `Saved to ${deck}`,
+  hints: {
+    otherDeck: (deck: string) => `It is also in ${deck}.`,
+    reversed: (deck: string) => `${deck} has it the other way round.`,
+  },
+  keptIn: (deck: string, when: string) => `In ${deck}, next review ${when}`,
+  keptWithOtherMeaning: (deck: string) => `In ${deck}, with another meaning`,
+  alreadyIn: (deck: string) => `Already in ${deck}`,
+  similarIn: (deck: string) => `A similar card is in ${deck}`,
+  nextReview: (when: string) => `Next review ${when}`,
+  openExisting: 'Open existing',
+  addMeaning: (meaning: string) => `Add “${meaning}” to this card`,
+  addThisMeaning: 'Add this meaning',
+  meaningAdded: 'Meaning added',
+  saveAnyway: 'Save anyway',
+  checkFirst: 'Check before saving',
+  warnings: {
+    'numbers-changed': 'The numbers in this translation differ from yours.',
+    repetition: 'This translation repeats itself, so it is probably wrong.',
+    untranslated: 'Some of this text came back untranslated.',
+    'stand-in': 'This is a word-by-word stand-in, not a real translation.',
+  },
+};

@@ -2,6 +2,7 @@ import type { Catalogue } from '@/constants/text/en';
 
 import { achievements } from './achievements';
 import { audio } from './audio';
+import { cardEditor } from './card-editor';
 import { common } from './common';
 import { credits } from './credits';
 import { decks } from './decks';
@@ -29,6 +30,7 @@ import { tutor } from './tutor';
 export const es: Catalogue = {
   achievements,
   audio,
+  cardEditor,
   common,
   credits,
   decks,

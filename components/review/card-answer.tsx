@@ -1,0 +1,63 @@
+import type { Card } from '@wordwren/core';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Column } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+import { useText } from '@/hooks/use-text';
+
+import { CardSideText } from './card-side-text';
+
+type Props = { card: Card };
+
+/** Both sides, with the studied one's gender, reading, audio and example. */
+export function CardAnswer({ card }: Props) {
+  const { divider } = usePalette();
+  const studiesFront = card.lang === card.frontLang;
+
+  return (
+    <Column gap="lg" style={styles.answer}>
+      <CardSideText text={card.front} lang={card.frontLang} />
+      {studiesFront && <StudyAids card={card} />}
+      <View style={[styles.rule, { borderColor: divider }]} />
+      <CardSideText text={card.back} lang={card.backLang} prominent />
+      {!studiesFront && <StudyAids card={card} />}
+      {card.exampleSource && (
+        <Column gap="xs">
+          <AppText variant="strong" lang={card.lang} centred>
+            {card.exampleSource}
+          </AppText>
+          <AppText
+            variant="caption"
+            colour="muted"
+            lang={studiesFront ? card.backLang : card.frontLang}
+            centred
+          >
+            {card.exampleTarget}
+          </AppText>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+function StudyAids({ card }: Props) {
+  const { genders } = useText().common;
+  const notes = [card.reading, card.gender && genders[card.gender]].filter(Boolean);
+  return (
+    <Column style={styles.aids}>
+      {notes.length > 0 && (
+        <AppText colour="muted" centred style={styles.notes}>
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { paddingVertical: SPACE.xl },
+  rule: { alignSelf: 'center', width: '60%', borderWidth: 1, borderStyle: 'dashed' },
+  aids: { alignItems: 'center' },
+  notes: { marginTop: -SPACE.md },
+});

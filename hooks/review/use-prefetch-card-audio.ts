@@ -1,0 +1,5 @@
+import type { CardText } from '@wordwren/core';
+
+export function usePrefetchCardAudio(): (cards: CardText[]) => void {
+  return () => {};
+}
