@@ -8,6 +8,7 @@ export const RECORDING_RATE = 22_050;
 /** As phones record m4a, and as browsers stream webm. */
 const FORMATS = {
   wav: ['-f', 'wav'],
+  'streamed wav': ['-seekable', '0', '-f', 'wav'],
   m4a: ['-ar', '44100', '-ac', '2', '-c:a', 'aac', '-f', 'ipod'],
   webm: ['-ar', '48000', '-c:a', 'libopus', '-live', '1', '-f', 'webm'],
 };

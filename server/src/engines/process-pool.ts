@@ -10,7 +10,8 @@ import type { Infrastructure } from '../infrastructure';
 
 const IDLE_PROCESS_LIFE_MS = 60 * 60 * 1000;
 const BUSY_RETRY_SECONDS = 2;
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+export const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 type Host = Pick<Infrastructure, 'log' | 'onClose'>;
 

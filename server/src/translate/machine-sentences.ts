@@ -32,6 +32,25 @@ function checkedAnswer(engine: SentenceEngine, sentence: string, output = ''): S
   return { translatedText, origin: engine.origin, warnings };
 }
 
+/** A model's wording changes with its batch, so a sentence that stuck gets a second try alone. */
+async function translateBatch(
+  engine: SentenceEngine,
+  batch: string[],
+  signal: AbortSignal,
+): Promise<SentenceAnswers> {
+  const outputs = await engine.translate(batch, signal);
+  const answers: SentenceAnswers = new Map();
+  for (const [index, sentence] of batch.entries()) {
+    let answer = checkedAnswer(engine, sentence, outputs[index]);
+    if (batch.length > 1 && answer.warnings.includes('repetition')) {
+      const [output] = await engine.translate([sentence], signal);
+      answer = checkedAnswer(engine, sentence, output);
+    }
+    answers.set(sentence, answer);
+  }
+  return answers;
+}
+
 /** Translates sentences in batches, and remembers those that raised no warning. */
 export function createMachineSentences(translator: Translator): MachineSentences {
   const cache = new LRUCache<string, SentenceAnswer>({
@@ -52,9 +71,7 @@ export function createMachineSentences(translator: Translator): MachineSentences
     for (const batch of toBatches(sentences.filter((sentence) => !answers.has(sentence)))) {
       signal.throwIfAborted();
       const engine = translator.engineFor(pair);
-      const outputs = await engine.translate(batch, signal);
-      for (const [index, sentence] of batch.entries()) {
-        const answer = checkedAnswer(engine, sentence, outputs[index]);
+      for (const [sentence, answer] of await translateBatch(engine, batch, signal)) {
         answers.set(sentence, answer);
         if (answer.warnings.length === 0) cache.set(keyOf(sentence), answer);
       }

@@ -24,3 +24,12 @@ test('sentences gain or lose the space between them as the language needs', () =
   expect(joinPieces(splitIntoPieces('好。走吧。', 'zh'), 'en')).toBe('好。 走吧。');
   expect(joinPieces(splitIntoPieces('Good. Go.\nNow.', 'en'), 'ja')).toBe('Good.Go.\nNow.');
 });
+
+test.each([
+  ['GATE B12 IS CLOSED', 'en', 'Gate B12 is closed'],
+  ['KAPIYI İTİNİZ', 'tr', 'Kapıyı itiniz'],
+  ['NASA', 'en', 'NASA'],
+  ['UNESCO 总部', 'zh', 'UNESCO 总部'],
+])('capitals, which models leave untranslated, are tamed: %s', (text, lang, sentence) => {
+  expect(splitIntoPieces(text, lang)).toEqual([{ before: '', sentence, after: '' }]);
+});

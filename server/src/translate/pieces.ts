@@ -1,5 +1,6 @@
 import { writesSpaces, type Language } from '@wordwren/core';
 
+import { withoutShouting } from '../words/capitals';
 import { EMOJI, emojiIn, withoutEmoji } from '../words/emoji';
 import { splitSentences } from '../words/split-sentences';
 import { hasLetters } from '../words/split-words';
@@ -26,7 +27,7 @@ function closingOf(text: string): string {
 }
 
 /** Emoji inside a sentence move to its end, since words change places in translation. */
-function toPiece(part: string): Piece {
+function toPiece(part: string, lang: Language): Piece {
   if (!hasLetters(withoutEmoji(part))) return { before: part, sentence: '', after: '' };
   const before = OPENING.exec(part)?.[0] ?? '';
   const closing = closingOf(part);
@@ -34,14 +35,14 @@ function toPiece(part: string): Piece {
   const innerEmoji = emojiIn(body);
   return {
     before,
-    sentence: body.replace(DECORATION, ' '),
+    sentence: withoutShouting(body.replace(DECORATION, ' '), lang),
     after: innerEmoji ? ` ${innerEmoji}${closing}` : closing,
   };
 }
 
 export function splitIntoPieces(text: string, lang: Language): Piece[] {
   const maxLength = writesSpaces(lang) ? MAX_SENTENCE_LENGTH : MAX_UNSPACED_SENTENCE_LENGTH;
-  return splitSentences(text, lang, maxLength).map(toPiece);
+  return splitSentences(text, lang, maxLength).map((part) => toPiece(part, lang));
 }
 
 /** Chinese and Japanese put no space between sentences, and the other languages need one. */

@@ -27,7 +27,7 @@ async function transcribe(bytes, lang = 'es') {
   return (await server.guest.post('/transcribe').query({ lang }).send(bytes)).body;
 }
 
-test.each(FORMATS)('%s reaches the recogniser whole, at 16 kHz', async (format) => {
+test.each([...FORMATS, 'streamed wav'])('%s is decoded whole, at 16 kHz', async (format) => {
   expect(await transcribe(await recordingOf(speech, format))).toEqual({ text: 'Buenos días.' });
   const [samples, lang] = recognise.mock.calls[0];
   expect(samples.length / 16_000).toBeCloseTo(speech.length / RECORDING_RATE, 1);

@@ -105,6 +105,14 @@ describe('a faulty engine', () => {
     expect((await translate(text)).warnings).toEqual([]);
   });
 
+  test('a sentence that sticks in a batch is tried again alone', async () => {
+    engine.mockResolvedValueOnce(['no no no no', 'Nevó.']);
+    expect(await translate('The pass was shut. It snowed.')).toMatchObject({
+      translatedText: '<to The pass was shut.> Nevó.',
+      warnings: [],
+    });
+  });
+
   test('a name on a line of its own raises no warning', async () => {
     engine.mockResolvedValue(['Un cordial saludo,', 'Marta Ruiz']);
     expect((await translate('With kind regards,\nMarta Ruiz')).warnings).toEqual([]);

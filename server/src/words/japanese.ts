@@ -7,7 +7,9 @@ import kuromoji, { type IpadicFeatures, type Tokenizer } from 'kuromoji';
 
 const INFLECTING_CLASSES = ['動詞', '形容詞', '助動詞'];
 const LINKING_PARTICLES = ['て', 'で', 'ば'];
-const ASTRAL_CHARACTER = /([\u{10000}-\u{10FFFF}])/u;
+
+/** kuromoji crawls on a long clause, and loses text after a run of emoji, so each goes alone. */
+const CHUNK = /[^、。\n\u{10000}-\u{10FFFF}]{1,80}[、。]?|./gsu;
 
 /** A word with its endings, such as 食べ, まし and た. The first token holds its `basic_form`. */
 export type JapaneseWord = { span: Span; tokens: IpadicFeatures[] };
@@ -24,8 +26,7 @@ function loadTokeniser(): Promise<Tokenizer<IpadicFeatures>> {
 export async function tokeniseJapanese(text: string): Promise<IpadicFeatures[]> {
   tokeniser ??= loadTokeniser();
   const loaded = await tokeniser;
-  // kuromoji loses text after a run of emoji, so it gets each such character alone.
-  return text.split(ASTRAL_CHARACTER).flatMap((part) => loaded.tokenize(part));
+  return text.match(CHUNK)?.flatMap((chunk) => loaded.tokenize(chunk)) ?? [];
 }
 
 function isEnding(token: IpadicFeatures, previous: IpadicFeatures | undefined): boolean {

@@ -8,6 +8,7 @@ test.each([
   ['en', ['Dr. Lee met J. K. Moss at 5.30 today. ', 'So did I. ', 'Did you?']],
   ['en', ['soup\n', '\n', 'bread']],
   ['en', ['Ask the Dr.\n', 'Then rest']],
+  ['en', ['"Really?" she asked. ', 'See https://example.com/a?b=1 for more.']],
   ['de', ['Er kommt am 3. Oktober, z. B. mit dem Zug. ', 'Gut.']],
   ['es', ['Hola, Sra. Ruiz. ', '¿Qué tal?']],
   ['ja', ['雨です。', '傘はありますか？', 'はい。']],

@@ -4,6 +4,8 @@ import type { Language } from '@wordwren/core';
 const ABBREVIATION =
   /(?:^|[\s(.])(?:Mrs?|Ms|Dra?|Prof|Sra?|Srta|Mme|Mlle|Sig|Dott|Hr|Fr|St|Mt|Nr|vs|e\.g|i\.e|bzw|z|ул|(?!I)\p{Lu})\. *$/u;
 const ORDINAL = /(?:^|\s)\d{1,2}\. *$/;
+const UNFINISHED_LINK = /(?:https?:\/\/|www\.)[!-~]*$/;
+const QUOTATION_END = /["”“’'»«] +$/;
 // prettier-ignore
 const DOTTED_ORDINAL_LANGUAGES: Language[] = [
   'de', 'da', 'nb', 'fi', 'is', 'pl', 'cs', 'sk', 'sl', 'hr', 'sr', 'hu', 'tr', 'lv', 'et',
@@ -16,9 +18,11 @@ const defaultSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 // Greek ends a question with a semicolon.
 const greekSegmenter = new Intl.Segmenter('el', { granularity: 'sentence' });
 
-function runsOn(sentence: string, lang: Language): boolean {
+function runsOn(sentence: string, next: string, lang: Language): boolean {
   return (
     ABBREVIATION.test(sentence) ||
+    UNFINISHED_LINK.test(sentence) ||
+    (QUOTATION_END.test(sentence) && /^\p{Ll}/u.test(next)) ||
     (DOTTED_ORDINAL_LANGUAGES.includes(lang) && ORDINAL.test(sentence))
   );
 }
@@ -49,13 +53,9 @@ function splitAtClauses(sentence: string, maxLength: number): string[] {
  */
 export function splitSentences(text: string, lang: Language, maxLength: number): string[] {
   const sentences: string[] = [];
-  let pending = '';
   for (const { segment } of (lang === 'el' ? greekSegmenter : defaultSegmenter).segment(text)) {
-    pending += segment;
-    if (runsOn(segment, lang)) continue;
-    sentences.push(pending);
-    pending = '';
+    const start = runsOn(sentences.at(-1) ?? '', segment, lang) ? sentences.pop() : '';
+    sentences.push(start + segment);
   }
-  if (pending) sentences.push(pending);
   return sentences.flatMap((sentence) => splitAtClauses(sentence, maxLength));
 }

@@ -1,4 +1,8 @@
 declare module '@ffmpeg/core' {
+  type Options = {
+    instantiateWasm(imports: object, receive: (instance: object) => unknown): unknown;
+  };
+
   type FFmpegCore = {
     FS: {
       writeFile(path: string, bytes: Uint8Array): void;
@@ -6,10 +10,14 @@ declare module '@ffmpeg/core' {
     };
     /** Gives the exit code. */
     exec(...args: string[]): number;
-    setLogger(logger: (line: { type: string; message: string }) => void): void;
+    setLogger(logger: (line: { message: string }) => void): void;
   };
 
-  export default function createFFmpegCore(options: {
-    wasmBinary: Uint8Array;
-  }): Promise<FFmpegCore>;
+  export default function createFFmpegCore(options: Options): Promise<FFmpegCore>;
 }
+
+/** TypeScript has these only among its browser types. */
+declare const WebAssembly: {
+  Module: new (bytes: Uint8Array) => object;
+  Instance: new (module: object, imports: object) => object;
+};

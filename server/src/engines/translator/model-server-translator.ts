@@ -8,7 +8,7 @@ const TIMEOUT_MS = 25_000;
 const TOKENS_PER_CHARACTER = 4;
 const SPARE_TOKENS = 64;
 
-const replySchema = z.object({ translation: z.string() });
+const replySchema = z.object({ translation: z.string().min(1) });
 
 /**
  * Each sentence is a request of its own, which the server batches. Translations are cached for

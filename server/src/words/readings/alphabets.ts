@@ -20,19 +20,20 @@ function alphabetReader(spellings: Record<string, string>): (text: string) => st
 
 // prettier-ignore
 export const readRussian = alphabetReader({
+  '(?<=[ео])(?<!мно|стро|доро|^о)г(?=о$|одня)': 'v',
   '(?<=^|[аеёиоуыэюяъь])е': 'ye', '(?<=[жчшщ])ё': 'o', '[ъь]': '',
   ё: 'yo', й: 'y', х: 'kh', ц: 'ts', щ: 'shch', ы: 'y', ю: 'yu', я: 'ya',
 });
 
 // prettier-ignore
 export const readUkrainian = alphabetReader({
-  ьо: 'yo', ь: '', г: 'h', ґ: 'g', є: 'ye', и: 'y', і: 'i', ї: 'yi', й: 'y', х: 'kh', ц: 'ts',
-  щ: 'shch', ю: 'yu', я: 'ya',
+  ьо: 'yo', ь: '', г: 'h', ґ: 'g', є: 'ye', и: 'y', і: 'i', ї: 'yi', '^й': 'y', й: 'i', х: 'kh',
+  ц: 'ts', щ: 'shch', ю: 'yu', я: 'ya',
 });
 
 // prettier-ignore
 export const readBulgarian = alphabetReader({
-  й: 'y', х: 'h', ц: 'ts', щ: 'sht', ъ: 'a', ь: 'y', ю: 'yu', я: 'ya',
+  й: 'y', х: 'h', ц: 'ts', щ: 'sht', ъ: 'ă', ь: 'y', ю: 'yu', я: 'ya',
 });
 
 // prettier-ignore
@@ -41,9 +42,14 @@ export const readSerbian = alphabetReader({
 });
 
 // prettier-ignore
-export const readGreek = alphabetReader({
+const readGreekWords = alphabetReader({
   '(?<=[αε])υ(?=[θκξπστφχψς]|$)': 'f', '(?<=[αε])ύ(?=[θκξπστφχψς]|$)': '\u0301f',
-  '(?<=[αε])υ': 'v', '(?<=[αε])ύ': '\u0301v', '^μπ': 'b', '^ντ': 'd', '^γκ': 'g', 'γ[γκ]': 'ng',
-  'γ(?=[ξχ])': 'n', ου: 'ou', ού: 'oú', '[εο]ι|[ηυϊϋ]': 'i', '[εο]ί|[ήίύΐΰ]': 'í',
-  'αί|έ': 'é', '[όώ]': 'ó', αι: 'e', ά: 'á', β: 'v', ξ: 'x', φ: 'f', χ: 'ch', ω: 'o',
+  '(?<=[αε])υ': 'v', '(?<=[αε])ύ': '\u0301v', ου: 'ou', ού: 'oú', αι: 'e', 'αί|έ': 'é',
+  '[εο]ι|[ιηυϊϋ]': 'i', '[εο]ί|[ήίύΐΰ]': 'í', '[όώ]': 'ó', ά: 'á', ε: 'e', ω: 'o',
+  '^μπ': 'b', '^ντ': 'd', '^γκ': 'g', μπ: 'mb', ντ: 'nd', 'γ[γκ]': 'ng', 'γ(?=[ξχ])': 'n',
+  'γ(?=[eéií])': 'y', β: 'v', ξ: 'x', φ: 'f', χ: 'ch',
 });
+
+export function readGreek(text: string): string {
+  return readGreekWords(text).replaceAll(';', '?');
+}

@@ -60,5 +60,6 @@ export async function readJapanese(text: string): Promise<string | undefined> {
   const words = await japaneseWords(text.normalize('NFKC'));
   const tokens = words.flatMap((word) => word.tokens);
   if (tokens.some((token, index) => isIrregularCount(token, tokens[index + 1]))) return undefined;
-  return spaceOut(words.map((word) => toHepburn(word.tokens.map(spokenKana).join(''))));
+  const reading = spaceOut(words.map((word) => toHepburn(word.tokens.map(spokenKana).join(''))));
+  return reading.replace(/\bnani(?= d[ae])/g, 'nan');
 }

@@ -27,7 +27,7 @@ const SOUND_CHANGES: [RegExp, string][] = [
   [/H-g/g, '-k'], [/H-d/g, '-t'], [/H-j/g, '-ch'], [/(?<=[nl])H|H(?=-s)/g, ''], [/H/g, 't'],
   [/d-i(?=-|$)/g, '-ji'], [/t-h?i(?=-|$)/g, '-chi'], [/[ln]-r|l-n/g, 'l-l'],
   [/(?<=[kmpt]|ng)-r/g, '-n'], [/k(?=-[nm])/g, 'ng'], [/t(?=-[nm])/g, 'n'], [/p(?=-[nm])/g, 'm'],
-  [/-/g, ''],
+  [/(?<=[ktp])-h|-/g, ''],
 ];
 
 function lettersOf(syllable: string) {
