@@ -9,23 +9,22 @@ import { noRateLimits, startTestServer } from '@/test/support/test-server';
 const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 20);
 const TIMEOUT_MS = HISTORIES * 10_000;
 const STEPS = { ...USER_STEPS, ...NETWORK_STEPS };
-const COMMON_STEPS = ['save', 'edit', 'move', 'move', 'grade', 'grade', 'grade'];
+const COMMON_STEPS = ['save', 'actOnCard', 'allActOnOneCard', 'sync'];
 
-/** Two decks and three cards that every device has, so that conflicts start at once. */
+/** Three decks and five cards that every device has, so that conflicts start at once. */
 const OPENING = [
-  ...['createDeck', 'createDeck', 'save', 'save', 'save', 'sync'].map((name) => [0, name]),
-  [1, 'sync'],
-  [2, 'sync'],
-].map(([device, name], choice) => ({ device, name, choice, pauseMs: 1 }));
+  ...[...Array(3).fill('createDeck'), ...Array(5).fill('save')].map((name) => [0, name]),
+  ...[0, 1, 2].map((device) => [device, 'sync']),
+].map(([device, name], index) => ({ device, name, choices: [index], pauseMs: 1 }));
 
 const histories = fc.array(
   fc.record({
     device: fc.nat(2),
-    name: fc.constantFrom(...Object.keys(STEPS), ...COMMON_STEPS),
-    choice: fc.nat(9999),
+    name: fc.constantFrom(...Object.keys(STEPS), ...COMMON_STEPS, ...COMMON_STEPS),
+    choices: fc.array(fc.nat(999), { minLength: 12, maxLength: 12 }),
     pauseMs: fc.constantFrom(0, 1, 1000, 3_600_000),
   }),
-  { minLength: 10, maxLength: 60, size: 'max' },
+  { minLength: 10, maxLength: 50, size: 'max' },
 );
 
 let server;
@@ -54,23 +53,35 @@ function expectNothingLostOrRevived(world, { cards, reviewLogs }) {
   }
 }
 
+function pickerFrom(choices: number[]) {
+  let used = 0;
+  return (items) => items[choices[used++ % choices.length] % items.length];
+}
+
 async function expectConvergence(history) {
   server.clock.set('2027-06-10T08:00Z');
   const { user } = await server.signUp();
-  const [newcomer, ...devices] = await Promise.all(
-    [0, 1, 2, 3].map(async () => createDevice(server, await server.signIn(user))),
+  const [observer, newcomer, ...devices] = await Promise.all(
+    Array.from({ length: 5 }, async () => createDevice(server, await server.signIn(user))),
   );
-  const world = createWorld(devices);
+  const world = createWorld(devices, server.clock);
 
-  for (const { device, name, choice, pauseMs } of [...OPENING, ...history]) {
-    server.clock.advance(pauseMs);
-    await STEPS[name]({ world, device: devices[device], choice });
+  for (const step of [...OPENING, ...history]) {
+    const device = devices[step.device];
+    server.clock.advance(step.pauseMs);
+    await STEPS[step.name]({ world, device, pick: pickerFrom(step.choices) });
+    // A later write could repair a wrong row unnoticed, so every whole sync is checked.
+    if (step.name === 'sync') {
+      await observer.sync();
+      expect(await device.contents()).toEqual(await observer.contents());
+    }
   }
-  for (const device of [...devices, ...devices, newcomer]) await device.sync();
 
+  const everyone = [...devices, observer, newcomer];
+  for (const device of [...devices.toReversed(), ...everyone]) await device.sync();
   const contents = await newcomer.contents();
   expectNothingLostOrRevived(world, contents);
-  for (const device of [...devices, newcomer]) {
+  for (const device of everyone) {
     expect(await device.contents()).toEqual(contents);
     expect(await readSyncStatus(device.db)).toMatchObject({ unsynced: 0 });
     await device.db.close();
@@ -80,5 +91,10 @@ async function expectConvergence(history) {
 test(
   'three devices end identical, with no log lost and no deleted card back',
   { timeout: TIMEOUT_MS },
-  () => fc.assert(fc.asyncProperty(histories, expectConvergence), { seed: 1, numRuns: HISTORIES }),
+  () =>
+    fc.assert(fc.asyncProperty(histories, expectConvergence), {
+      seed: 1,
+      unbiased: true,
+      numRuns: HISTORIES,
+    }),
 );

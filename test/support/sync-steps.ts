@@ -1,6 +1,6 @@
 import { DAILY_GOALS, GRADES, LEVELS } from '@wordwren/core';
 
-import { listCards } from '../../db/card-list';
+import { findCard, listCards } from '../../db/card-list';
 import { deleteCard, editCard, moveCard } from '../../db/cards';
 import { listDecks } from '../../db/deck-list';
 import { createDeck, deleteDeck, renameDeck, starDeck } from '../../db/decks';
@@ -12,13 +12,15 @@ import { exchange } from '../../services/sync/exchange';
 import { addCard, EVERYTHING } from './test-database';
 import type { TestDevice } from './test-device';
 
+const WORDS = ['go', 'good', 'good night', 'dog', 'cat', 'bank', 'bench', 'train'];
 const DAY_MS = 86_400_000;
 const CLOCK_ERRORS_MS = [0, 5000, -5000, DAY_MS, -DAY_MS, 365 * DAY_MS, -365 * DAY_MS];
 
 /** What the users of an account's devices did, for judging the outcome. */
-export function createWorld(devices: TestDevice[]) {
+export function createWorld(devices: TestDevice[], clock) {
   return {
     devices,
+    clock,
     requests: [],
     gradings: new Map<TestDevice, Grading[]>(devices.map((device) => [device, []])),
     saved: new Set<string>(),
@@ -28,84 +30,95 @@ export function createWorld(devices: TestDevice[]) {
   };
 }
 
-/** `choice` is a random number, from which a step takes whatever it must choose. */
-type Step = { world: ReturnType<typeof createWorld>; device: TestDevice; choice: number };
-
-const pick = (items, choice) => items[choice % items.length];
+/** A step makes its choices with `pick`, which is random but seeded. */
+type Step = {
+  world: ReturnType<typeof createWorld>;
+  device: TestDevice;
+  pick: <Item>(items: readonly Item[]) => Item;
+};
 
 function withDeck(act) {
   return async (step: Step) => {
     const { db } = step.device;
-    const deck = pick(await listDecks(db), step.choice) ?? (await createDeck(db, 'Only'));
-    await act({ ...step, db, deck, cards: await listCards(db, deck.id, EVERYTHING) });
+    const deck = step.pick(await listDecks(db)) ?? (await createDeck(db, 'Only'));
+    await act({ ...step, db, deck });
   };
 }
 
-function withCard(act) {
-  return withDeck((step) => {
-    const card = pick(step.cards, Math.floor(step.choice / 7));
-    return card && act({ ...step, card, choice: Math.floor(step.choice / 49) });
-  });
+const CARD_ACTIONS = {
+  edit: ({ device, pick }: Step, card) => editCard(device.db, card.id, { back: pick(WORDS) }),
+  async move({ world, device, pick }: Step, card) {
+    const deck = pick((await listDecks(device.db)).filter(({ id }) => id !== card.deckId));
+    if (!deck) return;
+    world.moved.add(card.id);
+    await moveCard(device.db, card.id, deck.id);
+  },
+  async grade({ world, device, pick }: Step, card) {
+    world.gradings.get(device).push(await gradeCard(device.db, card, pick(GRADES)));
+  },
+  async delete({ world, device }: Step, card) {
+    world.deleted.add(card.id);
+    await deleteCard(device.db, card.id);
+  },
+  async deleteItsDeck({ world, device }: Step, { deckId }) {
+    const cards = await listCards(device.db, deckId, EVERYTHING);
+    for (const card of cards) world.deletedWithDeck.add(card.id);
+    await deleteDeck(device.db, deckId);
+  },
+};
+
+async function actOnCard(step: Step, cardId: string) {
+  const card = await findCard(step.device.db, cardId);
+  const { edit, move, grade } = CARD_ACTIONS;
+  const act = step.pick([...Object.values(CARD_ACTIONS), edit, edit, move, move, grade, grade]);
+  if (card) await act(step, card);
 }
 
 export const USER_STEPS = {
-  createDeck: ({ device, choice }: Step) => createDeck(device.db, `Deck ${choice}`),
-  renameDeck: withDeck(({ db, deck, choice }) => renameDeck(db, deck.id, `Name ${choice}`)),
+  createDeck: ({ device, pick }: Step) => createDeck(device.db, pick(WORDS)),
+  renameDeck: withDeck(({ db, deck, pick }) => renameDeck(db, deck.id, pick(WORDS))),
   starDeck: withDeck(({ db, deck }) => starDeck(db, deck.id, !deck.isFavorite)),
-  deleteDeck: withDeck(async ({ world, db, deck, cards }) => {
-    for (const card of cards) world.deletedWithDeck.add(card.id);
-    await deleteDeck(db, deck.id);
-  }),
   save: withDeck(async ({ world, db, deck }) => {
     world.saved.add((await addCard(db, deck.id, `word ${world.saved.size}`)).id);
   }),
-  edit: withCard(({ db, card, choice }) => editCard(db, card.id, { back: `meaning ${choice}` })),
-  move: withCard(async ({ world, db, card, choice }) => {
-    const others = (await listDecks(db)).filter(({ id }) => id !== card.deckId);
-    if (others.length === 0) return;
-    world.moved.add(card.id);
-    await moveCard(db, card.id, pick(others, choice).id);
-  }),
-  deleteCard: withCard(async ({ world, db, card }) => {
-    world.deleted.add(card.id);
-    await deleteCard(db, card.id);
-  }),
-  grade: withCard(async ({ world, device, card, choice }) => {
-    world.gradings.get(device).push(await gradeCard(device.db, card, pick(GRADES, choice)));
-  }),
+  actOnCard: (step: Step) => actOnCard(step, step.pick([...step.world.saved])),
+  async allActOnOneCard(step: Step) {
+    const cardId = step.pick([...step.world.saved]);
+    for (const device of step.world.devices) {
+      step.world.clock.advance(step.pick([0, 1000]));
+      await actOnCard({ ...step, device }, cardId);
+    }
+  },
   async undo({ world, device }: Step) {
     const grading = world.gradings.get(device).pop();
     if (grading) await undoGrade(device.db, grading);
   },
-  translate: ({ device, choice }: Step) =>
+  translate: ({ device, pick }: Step) =>
     recordTranslation(device.db, {
       sourceLang: 'en',
       targetLang: 'es',
-      sourceText: pick(['go', 'good', 'good night', 'dog'], choice),
-      translatedText: `texto ${choice}`,
+      sourceText: pick(WORDS),
+      translatedText: pick(WORDS),
       inputMode: 'text',
     }),
   clearHistory: ({ device }: Step) => clearHistory(device.db),
-  setProfile: ({ device, choice }: Step) =>
-    updateProfile(
-      device.db,
-      pick([{ level: pick(LEVELS, choice) }, { dailyGoalXp: pick(DAILY_GOALS, choice) }], choice),
-    ),
-  setClock({ device, choice }: Step) {
-    device.clock.errorMs = pick(CLOCK_ERRORS_MS, choice);
+  setProfile: ({ device, pick }: Step) =>
+    updateProfile(device.db, pick([{ level: pick(LEVELS) }, { dailyGoalXp: pick(DAILY_GOALS) }])),
+  setClock({ device, pick }: Step) {
+    device.clock.errorMs = pick(CLOCK_ERRORS_MS);
   },
 };
 
 export const NETWORK_STEPS = {
   sync: ({ device }: Step) => device.sync(),
-  syncOnePage: ({ device, choice }: Step) => device.syncOnce(pick([1, 2, 3], choice)),
+  syncOnePage: ({ device, pick }: Step) => device.syncOnce(pick([1, 2, 3])),
   syncAllAtOnce: ({ world }: Step) => Promise.all(world.devices.map((each) => each.syncOnce())),
   async loseReply({ world, device }: Step) {
     const request = await readSyncRequest(device.db);
     world.requests.push(() => device.send(request));
     await device.send(request);
   },
-  repeatOldRequest: ({ world, choice }: Step) => pick(world.requests, choice)?.(),
+  repeatOldRequest: ({ world, pick }: Step) => pick(world.requests)?.(),
   sendTwiceAtOnce: ({ device }: Step) =>
     exchange(device.db, async (request) => {
       const [reply] = await Promise.all([device.send(request), device.send(request)]);
@@ -113,6 +126,6 @@ export const NETWORK_STEPS = {
     }),
   actDuringSync: (step: Step) =>
     exchange(step.device.db, (request) =>
-      step.device.send(request).finally(() => pick(Object.values(USER_STEPS), step.choice)(step)),
+      step.device.send(request).finally(() => step.pick(Object.values(USER_STEPS))(step)),
     ),
 };
