@@ -99,6 +99,18 @@ test('an edit made while the last is uploading stays pending, and goes next time
   expect(await findCard(other.db, card.id)).toMatchObject({ back: 'second' });
 });
 
+test('a losing edit brings back the winner, though the cursor has passed it', async () => {
+  await other.sync();
+  other.clock.errorMs = WEEK_MS;
+  await editCard(other.db, card.id, { back: 'later' });
+  await other.sync();
+
+  device.clock.errorMs = -WEEK_MS;
+  await whileUploading(() => editCard(device.db, card.id, { back: 'earlier' }));
+  await device.sync();
+  expect(await findCard(device.db, card.id)).toMatchObject({ back: 'later' });
+});
+
 test('a grade undone while it is uploading stays undone', async () => {
   const grading = await gradeCard(device.db, card, 'good');
   await whileUploading(() => undoGrade(device.db, grading));
