@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  lexicalContract,
+  translateContract,
+  type Entry,
+  type Translation,
+  type TranslationQuery,
+} from '@wordwren/core';
+
+import { routeKey, useApiQuery } from '@/hooks/use-api-query';
+import { useOnline } from '@/hooks/use-online';
+import { useServices } from '@/hooks/use-services';
+import { failedWith } from '@/services/api/api';
+
+const TIMEOUT_MS = 60_000;
+const MAX_HEADWORD_LENGTH = 100;
+
+export type Answer = {
+  query: TranslationQuery;
+  translation: Translation | undefined;
+  /** Empty until they arrive, and if they never do: the translation does not wait for them. */
+  entries: Entry[];
+  error: Error | null;
+  isLoading: boolean;
+  isWaitingForEngine: boolean;
+  retry(): void;
+};
+
+/** What the server says about a text. A reply is kept under its own query, so none can overtake. */
+export function useAnswer(query: TranslationQuery): Answer {
+  const { text, sourceLang, targetLang } = query;
+  const { api } = useServices();
+  const enabled = useOnline() && text !== '';
+
+  const { data, error, isLoading, failureReason, refetch } = useQuery({
+    queryKey: [...routeKey(translateContract), query],
+    queryFn: ({ signal }) => api.call(translateContract, query, { signal, timeoutMs: TIMEOUT_MS }),
+    enabled,
+    staleTime: Infinity,
+  });
+  const lexical = useApiQuery(
+    lexicalContract,
+    { word: text, lang: sourceLang, targetLang },
+    { enabled: enabled && text.length <= MAX_HEADWORD_LENGTH && !text.includes('\n') },
+  );
+
+  return {
+    query,
+    translation: data,
+    entries: lexical.data?.entries ?? [],
+    error,
+    isLoading,
+    isWaitingForEngine: isLoading && failedWith(failureReason, 'engine_loading'),
+    retry: () => void refetch(),
+  };
+}
