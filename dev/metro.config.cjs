@@ -5,7 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.blockList = require('../metro.config').resolver.blockList;
+config.resolver.blockList = require('../metro.config.cjs').resolver.blockList;
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
