@@ -25,6 +25,22 @@ export const ENGINE_CREDITS = [
     licenceUrl: 'https://opensource.org/license/mit',
   },
   {
+    job: 'speaking',
+    name: 'Piper',
+    authors: 'Michael Hansen, and the speakers named with each voice, which has its own licence',
+    url: 'https://github.com/rhasspy/piper',
+    licence: 'MIT',
+    licenceUrl: 'https://opensource.org/license/mit',
+  },
+  {
+    job: 'speakingMore',
+    name: 'eSpeak NG',
+    authors: 'Jonathan Duddington, Reece H. Dunn and contributors',
+    url: 'https://github.com/espeak-ng/espeak-ng',
+    licence: 'GPL 3.0',
+    licenceUrl: 'https://www.gnu.org/licenses/gpl-3.0.html',
+  },
+  {
     job: 'scanning',
     name: 'Tesseract',
     authors: 'Tesseract OCR contributors',

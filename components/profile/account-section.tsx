@@ -23,17 +23,17 @@ export function AccountSection() {
 
   return (
     <Section title={text.account}>
-      <ListRow
-        leading={<IconTile icon="trash" colour="red" />}
-        title={text.deleteAccount}
-        onPress={askToDelete}
-      />
       <Button
         tone="plain"
         icon="log-out-outline"
         label={text.signOut}
         busy={signOut.isRunning}
         onPress={signOut.begin}
+      />
+      <ListRow
+        leading={<IconTile icon="trash" colour="red" />}
+        title={text.deleteAccount}
+        onPress={askToDelete}
       />
       {signOut.unsyncedCount > 0 && (
         <ConfirmSheet

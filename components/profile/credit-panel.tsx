@@ -1,18 +1,12 @@
+import type { DataCredit } from '@wordwren/core';
 import { Linking } from 'react-native';
 
 import { ListRow, Pill, Row } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 
-type Props = {
-  purpose: string;
-  name: string;
-  authors: string;
-  url: string;
-  licence: string;
-  licenceUrl?: string;
-};
+type Props = Omit<DataCredit, 'id'> & { purpose: string };
 
-export function CreditPanel({ purpose, name, authors, url, licence, licenceUrl = url }: Props) {
+export function CreditPanel({ purpose, name, authors, url, licence, licenceUrl }: Props) {
   const open = useAction((address: string) => Linking.openURL(address)).run;
   return (
     <ListRow title={purpose} subtitle={authors}>

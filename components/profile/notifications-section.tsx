@@ -1,10 +1,8 @@
 import type { Profile } from '@wordwren/core';
-import { Linking } from 'react-native';
 
 import { IconTile, Notice } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useNotificationPermission } from '@/hooks/profile/use-notification-permission';
 import { useProfile } from '@/hooks/use-profile';
-import { useServices } from '@/hooks/use-services';
 import { useText } from '@/hooks/use-text';
 
 import { NOTICE_TILES } from './notice-tiles';
@@ -18,22 +16,21 @@ type Props = { onChange: (fields: Partial<Profile>) => void };
 
 export function NotificationsSection({ onChange }: Props) {
   const { common, profile: text } = useText();
-  const { notifications } = useServices();
   const profile = useProfile();
-  const permission = useAction(() => notifications.requestPermission());
+  const permission = useNotificationPermission();
 
   function change(field: keyof Profile, isOn: boolean) {
     onChange({ [field]: isOn });
-    if (isOn) permission.run();
+    if (isOn) permission.ask();
   }
 
   return (
     <Section title={text.notifications}>
-      {permission.result === false && (
+      {permission.isRefused && (
         <Notice
           tone="warning"
           message={text.notificationsOff}
-          action={{ label: common.openSettings, onPress: () => void Linking.openSettings() }}
+          action={{ label: common.openSettings, onPress: permission.openSettings }}
         />
       )}
       {SWITCHES.map((field) => (

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Notice, Row, Screen, TitleBar } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 import { useOpenPrivacyPage } from '@/hooks/account/use-open-privacy-page';
 import type { ScreenProps } from '@/hooks/routes';
 import { useLeaveSignIn } from '@/hooks/sign-in/use-leave-sign-in';
@@ -21,22 +22,25 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const isOnline = useOnline();
   const reason = route.params?.reason ?? 'welcome';
 
+  const links = (
+    <Row wrap gap="none" style={styles.links}>
+      <TextLink label={profile.privacy} onPress={openPrivacyPage} />
+      <TextLink label={reason === 'expired' ? text.later : text.asGuest} onPress={skip} />
+    </Row>
+  );
+
   return (
-    <Screen header={<TitleBar title={text.title} exit="back" />}>
+    <Screen header={<TitleBar title={text.title} exit="back" />} footer={links}>
       <WrenGreeting compact {...text.reasons[reason]} />
       {!isOnline && <Notice tone="offline" message={text.offline} />}
       <PasswordForm offersCode={emailCode} />
       {providers.map((provider) => (
         <PlatformButton key={provider} provider={provider} />
       ))}
-      <Row wrap gap="none" style={styles.links}>
-        <TextLink label={profile.privacy} onPress={openPrivacyPage} />
-        <TextLink label={reason === 'expired' ? text.later : text.asGuest} onPress={skip} />
-      </Row>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: 'auto', justifyContent: 'space-between' },
+  links: { marginVertical: -SPACE.sm, justifyContent: 'space-between' },
 });

@@ -9,7 +9,7 @@ import { platformSignInStandIn } from './platform-sign-in';
 import type { StandIn } from './stand-in';
 
 export const TEST_LOGINS = { free: 'free@example.com', pro: 'pro@example.com' };
-export const TEST_PASSWORD = 'wordwren';
+const TEST_PASSWORD = 'wordwren';
 
 /** Makes those that are missing, so one that was deleted comes back at the next start. */
 async function seedTestLogins({ db, clock }: Dependencies): Promise<void> {

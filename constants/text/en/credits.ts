@@ -3,7 +3,7 @@ export const credits = {
   dictionary: 'Dictionary',
   starterDictionary:
     'The starter dictionary of everyday words, phrases and examples was written by a language model, so it may hold mistakes.',
-  engines: 'Models',
+  engines: 'Models and voices',
   purposes: {
     translations: 'Word translations',
     glosses: 'Definitions',
@@ -11,6 +11,8 @@ export const credits = {
     translating: 'Sentence translation',
     translatingMore: 'Translation of further languages',
     recognising: 'Speech recognition',
+    speaking: 'Natural voices',
+    speakingMore: 'Basic voices',
     scanning: 'Camera scan',
   },
 };

@@ -5,7 +5,7 @@ export const credits: Catalogue['credits'] = {
   dictionary: 'Diccionario',
   starterDictionary:
     'El diccionario básico de palabras, frases y ejemplos cotidianos lo escribió un modelo de lenguaje, así que puede tener errores.',
-  engines: 'Modelos',
+  engines: 'Modelos y voces',
   purposes: {
     translations: 'Traducciones de palabras',
     glosses: 'Definiciones',
@@ -13,6 +13,8 @@ export const credits: Catalogue['credits'] = {
     translating: 'Traducción de frases',
     translatingMore: 'Traducción de otros idiomas',
     recognising: 'Reconocimiento de voz',
+    speaking: 'Voces naturales',
+    speakingMore: 'Voces básicas',
     scanning: 'Escaneo con la cámara',
   },
 };
