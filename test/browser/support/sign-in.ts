@@ -5,7 +5,7 @@ import { button, expect, openTab } from './fixtures';
 
 /** Skips the same field on a screen underneath. */
 export function field(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+  return page.getByLabel(label, { exact: true }).and(page.locator(':is(input, select):visible'));
 }
 
 async function submitCredentials(page: Page, mode: string, email: string, password: string) {
