@@ -27,6 +27,7 @@ export const save = {
     'numbers-changed': 'The numbers in this translation differ from yours.',
     repetition: 'This translation repeats itself, so it is probably wrong.',
     untranslated: 'Some of this text came back untranslated.',
+    'characters-lost': 'The translator could not write some of the characters.',
     'stand-in': 'This is a word-by-word stand-in, not a real translation.',
   },
 };

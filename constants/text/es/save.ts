@@ -29,6 +29,7 @@ export const save: Catalogue['save'] = {
     'numbers-changed': 'Los números de esta traducción no coinciden con los tuyos.',
     repetition: 'Esta traducción se repite, así que probablemente está mal.',
     untranslated: 'Parte de este texto quedó sin traducir.',
+    'characters-lost': 'El traductor no pudo escribir algunos caracteres.',
     'stand-in': 'Es un sustituto palabra por palabra, no una traducción real.',
   },
 };
