@@ -32,6 +32,12 @@ test('keeps emoji and line breaks', async () => {
   expect(translatedText).toMatch(/dank.* 😀 .*morgen.*\n\nSuppe$/i);
 });
 
+test('a character that the model lacks never vanishes unnoticed', async () => {
+  const { translatedText, warnings } = await translate('Austria is beautiful.', 'de');
+  expect(translatedText).toMatch(/^[Ö\uFFFD]sterreich/);
+  expect(warnings).toEqual(translatedText.startsWith('Ö') ? [] : ['characters-lost']);
+});
+
 test('loses no sentence of 2,000 characters', async () => {
   const sentences = createProse().sentences(2000);
   const { translatedText, warnings } = await translate(sentences.join(' '), 'de');

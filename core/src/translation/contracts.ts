@@ -18,7 +18,9 @@ export const translationSchema = z.object({
     'stand-in',
     'unchanged',
   ]),
-  warnings: z.array(z.enum(['numbers-changed', 'repetition', 'untranslated', 'stand-in'])),
+  warnings: z.array(
+    z.enum(['numbers-changed', 'repetition', 'untranslated', 'characters-lost', 'stand-in']),
+  ),
   reading: z.string().optional(),
   gender: genderSchema.optional(),
   sourceReading: z.string().optional(),

@@ -1,1 +1,3 @@
 export * from './contracts';
+export * from './stuck-repeat';
+export * from './warnings';

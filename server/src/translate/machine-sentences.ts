@@ -1,10 +1,9 @@
-import { cleanText, type LanguagePair } from '@wordwren/core';
+import { cleanText, warningsFor, type LanguagePair } from '@wordwren/core';
 import { LRUCache } from 'lru-cache';
 
 import type { SentenceEngine, Translator } from '../engines/translator/translator';
 import { ApiError } from '../http/api-error';
 import type { SentenceAnswer, SentenceAnswers } from './sentence-answer';
-import { warningsFor } from './warnings';
 
 const BATCH_SIZE = 8;
 const CACHE_MAX_SENTENCES = 50_000;

@@ -10,9 +10,6 @@ export const TRANSFORMER_FILES = [
   'onnx/decoder_model_merged_quantized.onnx',
 ];
 
-/** Stands where a model could not write a character. */
-export const LOST_CHARACTER = '\uFFFD';
-
 /** The code by which Whisper and M2M100 know a language. */
 export function modelLanguageCode(lang: Language): string {
   return lang === 'nb' ? 'no' : lang;

@@ -1,8 +1,7 @@
-import type { Language } from '@wordwren/core';
+import { hasStuckRepeat, type Language } from '@wordwren/core';
 
 import { ApiError } from '../../http/api-error';
 import type { Infrastructure } from '../../infrastructure';
-import { hasStuckRepeat } from '../../words/stuck-repeat';
 import { createProcessPool } from '../process-pool';
 import type decodeSpeech from './decoder-worker';
 import type { Recogniser } from './recogniser';

@@ -3,9 +3,10 @@ import type {
   TextStreamer,
   TranslationPipeline,
 } from '@huggingface/transformers';
+import { LOST_CHARACTER } from '@wordwren/core';
 
 import { loadPipeline } from '../models/load-pipeline';
-import { LOST_CHARACTER, modelLanguageCode } from '../models/transformer-model';
+import { modelLanguageCode } from '../models/transformer-model';
 import type { Step } from './model-route';
 
 /** No translation grows more than this. The limit stops a stuck model from holding up its batch. */

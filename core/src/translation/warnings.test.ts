@@ -12,6 +12,7 @@ test.each([
   ['I am lost.', 'No lo sé. No lo sé. No lo sé. No lo', 'repetition'],
   ['house', '房子房子房子', 'repetition'],
   ['house', '家家家家家家', 'repetition'],
+  ['We need oil.', 'Wir brauchen \uFFFDl.', 'characters-lost'],
   ['Mind the gap!', 'mind the gap', 'untranslated'],
 ])('%j turned into %j raises %s', (source, translation, warning) => {
   expect(warningsFor(source, translation)).toEqual([warning]);

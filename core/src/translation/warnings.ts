@@ -1,13 +1,16 @@
-import type { TranslationWarning } from '@wordwren/core';
+import type { TranslationWarning } from './contracts';
+import { hasStuckRepeat } from './stuck-repeat';
 
-import { hasStuckRepeat } from '../words/stuck-repeat';
+/** Stands where a model could not write a character. */
+export const LOST_CHARACTER = '\uFFFD';
 
 /** 1,250,300 with any of the usual separators, or India's 12,50,300. */
 const GROUPED_NUMBER = /(?<!\d)[1-9]\d{0,2}(?:,\d\d)*([.,'’٬ ])\d{3}(?:\1\d{3})*(?!\d)/g;
+const INDIC_DIGIT = /[०-९০-৯௦-௯]/;
 
 /** The digits of each script here are a row of code points that starts at …0 or …6 in hex. */
 function toAsciiDigit(digit: string): string {
-  const zero = /[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Tamil}]/u.test(digit) ? 6 : 0;
+  const zero = INDIC_DIGIT.test(digit) ? 6 : 0;
   return String((digit.charCodeAt(0) % 16) - zero);
 }
 
@@ -40,5 +43,6 @@ export function warningsFor(source: string, translation: string): TranslationWar
   if (losesNumbers(source, translation)) warnings.push('numbers-changed');
   if (hasStuckRepeat(translation) && !hasStuckRepeat(source)) warnings.push('repetition');
   if (lettersOf(source) === lettersOf(translation)) warnings.push('untranslated');
+  if (translation.includes(LOST_CHARACTER)) warnings.push('characters-lost');
   return warnings;
 }
