@@ -7,6 +7,7 @@ import {
   adoptHistory,
   clearHistory,
   deleteHistoryEntry,
+  findHistoryEntry,
   listHistory,
   recordTranslation,
 } from './history';
@@ -56,6 +57,13 @@ test('typing through or up to an older row keeps it, once', async () => {
 test('reopening a shorter row keeps the text that was just typed', async () => {
   await translate(['good', 'dog', 'good night', 'good']);
   expect(await rows()).toEqual(['good', 'good night', 'dog']);
+});
+
+test('an entry is found by its text and languages', async () => {
+  await translate(['dog'], { translatedText: 'perro' });
+  const query = { text: 'dog ', sourceLang: 'en', targetLang: 'es' } as const;
+  expect(await findHistoryEntry(db, query)).toMatchObject({ translatedText: 'perro' });
+  expect(await findHistoryEntry(db, { ...query, targetLang: 'fr' })).toBeNull();
 });
 
 test('search, delete one and delete all', async () => {

@@ -1,9 +1,11 @@
 import {
+  cleanText,
   historyDraftSchema,
   historyEntrySchema,
   typingStep,
   type HistoryDraft,
   type HistoryEntry,
+  type TranslationQuery,
 } from '@wordwren/core';
 
 import type { Database, Turn } from './database';
@@ -20,6 +22,14 @@ export function putHistory(turn: Turn, entries: HistoryEntry[]): Promise<void> {
     searchText: toSearchText(entry.sourceText, entry.translatedText),
   }));
   return putRows(turn, 'history', rows);
+}
+
+async function selectEntry(turn: Turn, query: TranslationQuery): Promise<HistoryEntry | null> {
+  const [entry] = await turn.query<HistoryEntry>(
+    `${ENTRIES} WHERE sourceText = ? AND sourceLang = ? AND targetLang = ? ${NEWEST_FIRST}`,
+    [cleanText(query.text), query.sourceLang, query.targetLang],
+  );
+  return entry ?? null;
 }
 
 async function saveEntries(turn: Turn, entries: HistoryEntry[]): Promise<void> {
@@ -44,10 +54,7 @@ export function recordTranslation(db: Database, translation: HistoryDraft): Prom
   return db.write(async (turn) => {
     const draft = historyDraftSchema.parse(translation);
     const [latest] = await turn.query<HistoryEntry>(`${ENTRIES} ${NEWEST_FIRST} LIMIT 1`);
-    const [same] = await turn.query<HistoryEntry>(
-      `${ENTRIES} WHERE sourceText = ? AND sourceLang = ? AND targetLang = ?`,
-      [draft.sourceText, draft.sourceLang, draft.targetLang],
-    );
+    const same = await selectEntry(turn, { ...draft, text: draft.sourceText });
     const step = latest && latest.id !== same?.id ? typingStep(latest, draft, turn.now) : null;
     // Going back to a shorter text that is already a row is no sign that the longer was a slip.
     if (latest && same && step === 'longer') await deleteEntries(turn, [latest]);
@@ -73,6 +80,13 @@ export function listHistory(db: Database, page: SearchPage): Promise<HistoryEntr
       searchValues(page),
     ),
   );
+}
+
+export function findHistoryEntry(
+  db: Database,
+  query: TranslationQuery,
+): Promise<HistoryEntry | null> {
+  return db.read((turn) => selectEntry(turn, query));
 }
 
 export function deleteHistoryEntry(db: Database, id: string): Promise<void> {
