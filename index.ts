@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Linking } from 'react-native';
 
 import { createApp } from '@/app/create-app';
 import { platformSignIn } from '@/services/account/platform-sign-in';
@@ -18,6 +19,7 @@ registerRootComponent(
     mediaFiles,
     notifications: deviceNotifications,
     platformSignIn,
+    openSettings: () => void Linking.openSettings(),
     billing: null,
     AdSlot: null,
   }),

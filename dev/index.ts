@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createApp } from '@/app/create-app';
 import { audioFiles } from '@/services/audio/audio-files';
@@ -13,23 +13,29 @@ import { browserAudioFiles } from './app/audio-files';
 import { localBilling } from './app/billing';
 import { browserMediaFiles } from './app/media-files';
 import { createDevNotifications } from './app/notifications';
-import { createDevPlatformSignIn } from './app/platform-sign-in';
+import { devPlatformSignIn } from './app/platform-sign-in';
 import { browserSecrets } from './app/secrets';
+import { explainBrowserSettings } from './app/settings';
 
 const apiUrl = devApiUrl();
 
-const storage =
+const system =
   Platform.OS === 'web'
-    ? { secrets: browserSecrets, audioFiles: browserAudioFiles, mediaFiles: browserMediaFiles }
-    : { secrets, audioFiles, mediaFiles };
+    ? {
+        secrets: browserSecrets,
+        audioFiles: browserAudioFiles,
+        mediaFiles: browserMediaFiles,
+        openSettings: explainBrowserSettings,
+      }
+    : { secrets, audioFiles, mediaFiles, openSettings: () => void Linking.openSettings() };
 
 registerRootComponent(
   createApp({
-    ...storage,
+    ...system,
     apiUrl,
     databaseFiles,
     notifications: createDevNotifications(apiUrl),
-    platformSignIn: createDevPlatformSignIn(apiUrl),
+    platformSignIn: devPlatformSignIn,
     billing: localBilling,
     AdSlot: SampleBanner,
   }),

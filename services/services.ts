@@ -27,6 +27,7 @@ export type DeviceServices = {
   mediaFiles: MediaFiles;
   notifications: DeviceNotifications;
   platformSignIn: PlatformSignIn;
+  openSettings: () => void;
   billing: Billing | null;
   AdSlot: AdSlot | null;
 };

@@ -1,8 +1,9 @@
-import type { Card } from '@wordwren/core';
+import { studiedText, type Card } from '@wordwren/core';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayButton } from '@/components/audio/play-button';
 import { AppText, Column } from '@/components/ui';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
 
@@ -51,6 +52,7 @@ function StudyAids({ card }: Props) {
           {notes.join(' · ')}
         </AppText>
       )}
+      <PlayButton text={studiedText(card)} lang={card.lang} size={SIZE.button} />
     </Column>
   );
 }

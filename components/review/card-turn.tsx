@@ -1,9 +1,10 @@
-import { type Card } from '@wordwren/core';
+import { studiedText, type Card } from '@wordwren/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, DoubleTapGuard } from '@/components/ui';
 import { SIZE, SPACE } from '@/constants/tokens';
+import { usePlayback } from '@/hooks/audio/use-playback';
 import { useText } from '@/hooks/use-text';
 import { haptics } from '@/services/haptics';
 
@@ -20,10 +21,12 @@ type Props = {
 export function CardTurn({ card, corner, children }: Props) {
   const { showAnswer } = useText().review;
   const [isRevealed, setRevealed] = useState(false);
+  const playback = usePlayback(studiedText(card), card.lang);
 
   function reveal() {
     haptics.pick();
     setRevealed(true);
+    playback.play({ unasked: true });
   }
 
   return (

@@ -1,3 +1,12 @@
 import type { Catalogue } from '@/constants/text/en';
 
-export const audio: Catalogue['audio'] = {};
+export const audio: Catalogue['audio'] = {
+  play: 'Escuchar',
+  playSlowly: 'Escuchar despacio',
+  stop: 'Detener el audio',
+  recording: 'Grabando',
+  stopRecording: 'Terminar la grabación',
+  cancelRecording: 'Cancelar la grabación',
+  recordingFailed: 'No se grabó nada. Inténtalo de nuevo.',
+  microphoneDenied: 'Permite el micrófono en Ajustes para hablar con Wordwren.',
+};
