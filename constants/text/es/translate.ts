@@ -1,3 +1,24 @@
 import type { Catalogue } from '@/constants/text/en';
 
-export const translate: Catalogue['translate'] = {};
+const numbers = new Intl.NumberFormat('es');
+
+export const translate: Catalogue['translate'] = {
+  from: 'Traducir del',
+  to: 'Traducir al',
+  swap: 'Intercambiar idiomas',
+  field: 'Texto para traducir',
+  placeholder: 'Escribe una palabra o frase',
+  clear: 'Borrar el texto',
+  scan: 'Escanear texto',
+  length: (used, limit) => `${numbers.format(used)} / ${numbers.format(limit)}`,
+  wasCut: (limit) => `El texto se recortó a sus primeros ${numbers.format(limit)} caracteres.`,
+  emptyTitle: 'Búscala y quédatela',
+  emptyMessage: 'Mira qué significa una palabra y cómo se usa. Con un toque se vuelve una tarjeta.',
+  turnAround: (language) => `Traducir del ${language.toLowerCase()}`,
+  failed: 'Este texto no se ha traducido.',
+  tryAgain: 'Volver a intentarlo',
+  synonyms: 'Sinónimos',
+  examples: 'Ejemplos',
+  tapAnyWord: 'Toca una palabra',
+  sources: 'De dónde salen estas entradas',
+};

@@ -1,0 +1,24 @@
+import type { InputMode, TranslationQuery } from '@wordwren/core';
+import { create } from 'zustand';
+
+import { resetWithAccount } from './session-store';
+
+type TranslateState = {
+  /** What the field holds. */
+  text: string;
+  wasCut: boolean;
+  inputMode: InputMode;
+  /** The text as it stood at the last pause. */
+  askedText: string;
+  /** Its result stays on screen while the next one loads. */
+  lastAnswered: TranslationQuery | null;
+};
+
+export const useTranslateStore = create<TranslateState>(() => ({
+  text: '',
+  wasCut: false,
+  inputMode: 'text',
+  askedText: '',
+  lastAnswered: null,
+}));
+resetWithAccount(useTranslateStore);
