@@ -1,3 +1,5 @@
+import '../server/src/load-env-file';
+
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';

@@ -1,3 +1,5 @@
+import './load-env-file';
+
 import { createServer } from './create-server';
 import { createDependencies } from './dependencies';
 import { listen } from './http/listen';
