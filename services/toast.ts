@@ -14,10 +14,12 @@ export type ToastContent = {
 };
 
 export function showToast(content: ToastContent): void {
+  // A success closes its sheet. Anything else must not cover the sheet that stays.
+  const isOverSheet = content.tone !== 'success' && useSheetStore.getState().open.length > 0;
   Toast.show({
     type: 'outlined',
     props: content,
-    position: useSheetStore.getState().open.length > 0 ? 'top' : 'bottom',
+    position: isOverSheet ? 'top' : 'bottom',
     visibilityTime: content.action ? ACTING_MS : READING_MS,
   });
 }
