@@ -1,1 +1,3 @@
-export {};
+export * from './devices';
+export * from './messages';
+export * from './streak-reminders';
