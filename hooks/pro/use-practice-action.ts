@@ -14,9 +14,8 @@ export const usePracticeAction: typeof useAction = (work, options) => {
   return useAction(work, {
     ...options,
     onFailure(error, input) {
-      if (!failedWith(error, 'pro_required', 'quota_exceeded')) {
-        return options?.onFailure?.(error, input) ?? false;
-      }
+      if (options?.onFailure?.(error, input)) return true;
+      if (!failedWith(error, 'pro_required', 'quota_exceeded')) return false;
       for (const contract of [entitlementContract, practiceStatusContract]) {
         void queryClient.invalidateQueries({ queryKey: routeKey(contract) });
       }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema } from '../cards/fields';
 import type { Contract } from '../contract';
 import { spanSchema } from '../dictionary';
 import { languageSchema } from '../languages';
@@ -12,7 +13,7 @@ const questionSchema = z.object({ prompt: z.string(), options: z.array(z.string(
 export type ListeningQuestion = z.infer<typeof questionSchema>;
 
 const listeningSetSchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   lang: languageSchema,
   /** The language of the questions. */
   nativeLang: languageSchema,
@@ -40,7 +41,7 @@ export const newListeningSetContract = {
   method: 'post',
   path: '/listening',
   access: 'user',
-  input: z.object({ id: z.uuid() }),
+  input: z.object({ id: idSchema }),
   reply: listeningSetSchema,
 } satisfies Contract;
 
@@ -49,6 +50,6 @@ export const listeningAnswersContract = {
   method: 'post',
   path: '/listening/:id/answers',
   access: 'user',
-  input: z.object({ id: z.uuid(), answers: answersSchema }),
+  input: z.object({ id: idSchema, answers: answersSchema }),
   reply: listeningMarksSchema,
 } satisfies Contract;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema } from '../cards/fields';
 import { nothing, type Contract } from '../contract';
 import { spanSchema } from '../dictionary';
 import { languageSchema } from '../languages';
@@ -18,7 +19,7 @@ const storyNodeSchema = z.object({
 export type StoryNode = z.infer<typeof storyNodeSchema>;
 
 const storySummarySchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   title: z.string(),
   lang: languageSchema,
   level: z.enum(LEVELS),
@@ -45,7 +46,7 @@ export const newStoryContract = {
   method: 'post',
   path: '/stories',
   access: 'pro',
-  input: z.object({ id: z.uuid() }),
+  input: z.object({ id: idSchema }),
   reply: storySchema,
 } satisfies Contract;
 
@@ -53,7 +54,7 @@ export const storyContract = {
   method: 'get',
   path: '/stories/:id',
   access: 'pro',
-  input: z.object({ id: z.uuid() }),
+  input: z.object({ id: idSchema }),
   reply: storySchema,
 } satisfies Contract;
 
@@ -62,6 +63,6 @@ export const storyPlaceContract = {
   method: 'post',
   path: '/stories/:id/place',
   access: 'pro',
-  input: z.object({ id: z.uuid(), nodeId: userText(MAX_NODE_ID_LENGTH) }),
+  input: z.object({ id: idSchema, nodeId: userText(MAX_NODE_ID_LENGTH) }),
   reply: z.object({ story: storySchema, xp: z.int() }),
 } satisfies Contract;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema } from '../cards/fields';
 import { nothing, type Contract } from '../contract';
 import { languageSchema } from '../languages';
 import { userText } from '../text';
@@ -19,7 +20,7 @@ const tutorReplySchema = z.object({
 export type TutorReply = z.infer<typeof tutorReplySchema>;
 
 /** A learner's message with the tutor's reply. Neither is stored without the other. */
-const turnSchema = z.object({ id: z.uuid(), text: z.string(), reply: tutorReplySchema });
+const turnSchema = z.object({ id: idSchema, text: z.string(), reply: tutorReplySchema });
 export type Turn = z.infer<typeof turnSchema>;
 
 const conversationSchema = z.object({
@@ -30,7 +31,7 @@ const conversationSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>;
 
 const conversationSummarySchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   scenario: z.enum(SCENARIOS),
   lang: languageSchema,
   lastReply: z.string(),
@@ -52,7 +53,7 @@ export const conversationContract = {
   method: 'get',
   path: '/tutor/conversations/:id',
   access: 'user',
-  input: z.object({ id: z.uuid() }),
+  input: z.object({ id: idSchema }),
   reply: conversationSchema,
 } satisfies Contract;
 
@@ -62,8 +63,8 @@ export const tutorMessageContract = {
   path: '/tutor/messages',
   access: 'user',
   input: z.object({
-    id: z.uuid(),
-    conversationId: z.uuid(),
+    id: idSchema,
+    conversationId: idSchema,
     scenario: z.enum(SCENARIOS),
     text: userText(MAX_MESSAGE_LENGTH),
   }),

@@ -49,7 +49,7 @@ test('the server marks the first answers, and pays 10 XP once', async () => {
   const rightAnswers = pick(set, ['bread', 'bread', 'bread']);
 
   const tries = await Promise.all([1, 2, 3].map(() => answer(learner, set, answers)));
-  const amended = await answer(learner, set, rightAnswers);
+  const amended = await answer(learner, { id: set.id.toUpperCase() }, rightAnswers);
   for (const { body } of [...tries, amended])
     expect(body).toEqual({ answers, rightAnswers, score: 2, xp: 10 });
   expect(await xpOf(learner)).toBe(10);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { pathTo } from '@wordwren/core';
 import { expect, test } from 'vitest';
 
 import {
@@ -56,10 +55,7 @@ test('the place is kept, for another device too', async () => {
 
   const { http } = await server.signIn(reader.user);
   const { body } = await http.get(`/stories/${story.id}`);
-  expect(pathTo(body, body.currentNodeId)).toMatchObject([
-    { node: { text: 'Ves una llave.' } },
-    { chosen: 'A: El parque.', node: { text: 'El parque.' } },
-  ]);
+  expect(body).toEqual({ ...story, currentNodeId: '1.2' });
 });
 
 test('a story pays 15 XP once, through retries and a second reading', async () => {

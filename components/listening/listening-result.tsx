@@ -1,0 +1,93 @@
+import type { Language, ListeningMarks, ListeningSet } from '@wordwren/core';
+import { View } from 'react-native';
+
+import { PlayButton } from '@/components/audio/play-button';
+import { TappableText } from '@/components/lookup/tappable-text';
+import { AppText, Column, Eyebrow, Icon, Panel, Pill, ProgressRing, Row } from '@/components/ui';
+import { useText } from '@/hooks/use-text';
+
+const VERDICTS = {
+  right: { icon: 'checkmark-circle', colour: 'good' },
+  wrong: { icon: 'close-circle', colour: 'again' },
+} as const;
+
+type Props = { set: ListeningSet; marks: ListeningMarks };
+
+export function ListeningResult({ set, marks }: Props) {
+  const { listening } = useText();
+  return (
+    <>
+      <Score set={set} marks={marks} />
+      <Panel fill="wash">
+        <Row>
+          <Column grow>
+            <Eyebrow>{listening.passage}</Eyebrow>
+          </Column>
+          <PlayButton text={set.passage} lang={set.lang} />
+        </Row>
+        <TappableText
+          variant="passage"
+          text={set.passage}
+          words={set.words}
+          lang={set.lang}
+          otherLang={set.nativeLang}
+        />
+      </Panel>
+      <Eyebrow>{listening.answers}</Eyebrow>
+      <MarkedQuestions set={set} marks={marks} />
+    </>
+  );
+}
+
+function Score({ set, marks: { score, xp } }: Props) {
+  const { listening } = useText();
+  const total = set.questions.length;
+  const summary = listening.score(score, total);
+  return (
+    <Row gap="lg">
+      <ProgressRing fraction={score / total} label={summary} size={84} colour="success">
+        <AppText variant="title">{score}</AppText>
+      </ProgressRing>
+      <Column grow gap="xs">
+        <AppText variant="title">{summary}</AppText>
+        <Row>
+          <Pill label={`+${xp} XP`} fill="reward" colour="onReward" />
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function MarkedQuestions({ set: { questions, nativeLang }, marks }: Props) {
+  return questions.map(({ prompt, options }, question) => (
+    <Panel key={question}>
+      <AppText variant="strong" lang={nativeLang}>
+        {prompt}
+      </AppText>
+      {options.map((text, option) => {
+        const isRight = option === marks.rightAnswers[question];
+        if (!isRight && option !== marks.answers[question]) return null;
+        return (
+          <Answer key={text} text={text} lang={nativeLang} verdict={isRight ? 'right' : 'wrong'} />
+        );
+      })}
+    </Panel>
+  ));
+}
+
+type AnswerProps = { text: string; lang: Language; verdict: keyof typeof VERDICTS };
+
+function Answer({ text, lang, verdict }: AnswerProps) {
+  const { verdicts } = useText().listening;
+  const { icon, colour } = VERDICTS[verdict];
+  return (
+    <Row gap="sm">
+      <View accessible role="img" aria-label={verdicts[verdict]}>
+        <Icon name={icon} colour={colour} />
+      </View>
+      <AppText colour={colour} lang={lang}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}

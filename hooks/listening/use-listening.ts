@@ -1,0 +1,60 @@
+import {
+  listeningAnswersContract,
+  newListeningSetContract,
+  type ListeningMarks,
+  type ListeningSet,
+} from '@wordwren/core';
+import { useState } from 'react';
+
+import { useRequestId } from '@/hooks/pro/use-request-id';
+import { useRefreshProgress } from '@/hooks/progress/use-refresh-progress';
+import { useAction, type Action } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-services';
+import { MODEL_CALL } from '@/services/pro/model-call';
+
+export type ListeningRound = {
+  set: ListeningSet;
+  /** For each question, the option picked so far. */
+  picks: (number | null)[];
+  marks?: ListeningMarks;
+};
+
+type Listening = {
+  round: ListeningRound | null;
+  start: Action<void, void>;
+  pick(question: number, option: number): void;
+  check: Action<ListeningRound, void>;
+};
+
+export function useListening(): Listening {
+  const { api } = useServices();
+  const refreshProgress = useRefreshProgress();
+  const { id, renew } = useRequestId();
+  const [round, setRound] = useState<ListeningRound | null>(null);
+
+  const start = useAction(async () => {
+    setRound(null);
+    const set = await api.call(newListeningSetContract, { id }, MODEL_CALL);
+    renew();
+    setRound({ set, picks: set.questions.map(() => null) });
+  });
+
+  const check = useAction(async ({ set, picks }: ListeningRound) => {
+    const answers = picks.filter((option) => option !== null);
+    const marks = await api.call(listeningAnswersContract, { id: set.id, answers });
+    setRound({ set, picks, marks });
+    refreshProgress();
+  });
+
+  function pick(question: number, option: number): void {
+    setRound(
+      (now) =>
+        now && {
+          ...now,
+          picks: now.picks.map((old, index) => (index === question ? option : old)),
+        },
+    );
+  }
+
+  return { round, start, pick, check };
+}
