@@ -34,7 +34,7 @@ function setUp() {
     server.asked.push(input);
     return {
       bytes: Buffer.from(`${server.speaker}: ${input.text}`),
-      headers: { 'x-stopgap': String(server.speaker === 'espeak') },
+      headers: { 'x-speaker': server.speaker, 'x-stopgap': String(server.speaker === 'espeak') },
     };
   }
   const audio = createAudio({ api: { call }, audioFiles: createMemoryAudioFiles() });

@@ -35,7 +35,11 @@ export function createAudio({ api, audioFiles }: Pick<Services, 'api' | 'audioFi
 
   // iOS replaces the whole mode each time, so each call must name the silent switch.
   const applyMode = () =>
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers', allowsRecording });
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      interruptionMode: 'mixWithOthers',
+      allowsRecording,
+    });
 
   return {
     async play(utterance, { controller, slow, onSound }) {

@@ -1,7 +1,7 @@
-import { STOPGAP_HEADER, ttsContract, type Utterance } from '@wordwren/core';
+import { SPEAKER_HEADER, STOPGAP_HEADER, ttsContract, type Utterance } from '@wordwren/core';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import type { Api } from '@/services/api/api';
+import { ApiFailure, type Api } from '@/services/api/api';
 
 import type { ClipStore } from './clip-store';
 
@@ -31,6 +31,8 @@ export function createClipSource(api: Api, store: ClipStore): GetClip {
         { ...part, background },
         { signal, timeoutMs },
       );
+      // A Wi-Fi login page must not be kept as this text's audio.
+      if (!headers[SPEAKER_HEADER]) throw new ApiFailure('unreachable');
       const isStopgap = headers[STOPGAP_HEADER] === 'true';
       await store.put(nameOf(isStopgap), bytes);
       if (!isStopgap) await store.remove(nameOf(true));

@@ -2,7 +2,8 @@ import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 /** Resolves when the file has been heard, or the signal has stopped it. */
 export async function playFile(uri: string, rate: number, signal: AbortSignal): Promise<void> {
-  const player = createAudioPlayer({ uri });
+  // Otherwise iOS closes the audio session after a pause, ending a recording that has just begun.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   let hasStarted = false;
 
   try {
