@@ -1,0 +1,1 @@
+export const PHONEME_REPAIRS: Record<string, [RegExp, string][]> = {};
