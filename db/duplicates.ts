@@ -21,7 +21,7 @@ export type Duplicate = {
   canAddMeaning: boolean;
 };
 
-export type PlacedCard = { card: Card; deckName: Deck['name'] };
+type PlacedCard = { card: Card; deckName: Deck['name'] };
 export type SaveHint = PlacedCard & { kind: 'otherDeck' | 'reversed' };
 
 function cardsWithFront(turn: Turn, front: string, lang: Language): Promise<Card[]> {

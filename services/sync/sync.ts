@@ -30,12 +30,17 @@ export function createSync({ api, library }: Pick<Services, 'api' | 'library'>):
   const oneRequest = new Mutex();
   const listeners = { stored: new Set<() => void>(), refused: new Set<() => void>() };
   const emit = (event: SyncEvent) => listeners[event].forEach((listener) => listener());
+  let isRefusalReported = false;
 
   async function sendAs(userId: string | null, request: SyncRequest): Promise<SyncReply> {
     // Someone else may have signed in while these rows were being read.
     if (!holdsTokenOf(userId)) throw new ApiFailure('cancelled');
     return api.call(syncContract, request).catch((error: unknown) => {
-      if (failedWith(error, 'invalid_request', 'too_large')) emit('refused');
+      // The scheduler keeps retrying such a request, and the user need hear of it only once.
+      if (failedWith(error, 'invalid_request', 'too_large') && !isRefusalReported) {
+        isRefusalReported = true;
+        emit('refused');
+      }
       throw error;
     });
   }
@@ -57,7 +62,10 @@ export function createSync({ api, library }: Pick<Services, 'api' | 'library'>):
 
   return {
     ...scheduler,
-    restart: () => requeueRefused(library.current().db).finally(scheduler.now),
+    restart() {
+      isRefusalReported = false;
+      return requeueRefused(library.current().db).finally(scheduler.now);
+    },
     flush: () => exchangeWhile((last) => last.hasMoreToSend).catch(scheduler.soon),
     on(event, listener) {
       listeners[event].add(listener);

@@ -8,7 +8,7 @@ export const sync = {
       waiting > 0 ? `Sign in again to sync ${changes(waiting)}` : 'Sign in again to sync',
     offline: (waiting: number) =>
       waiting > 0 ? `Offline · ${changes(waiting)} waiting to sync` : 'Offline · sync is paused',
-    firstSync: () => 'Bringing your cards and reviews to this device',
+    firstSync: () => 'Downloading your cards and reviews',
     refused: (refused: number) => `${changes(refused)} refused by the server, and kept here`,
     waiting: (waiting: number) => `${changes(waiting)} waiting to sync`,
     synced: () => 'All changes synced',

@@ -3,7 +3,7 @@ import type { CardText } from './card';
 import { hasMeaning } from './meanings';
 import { matchKey, visibleForm } from './text-keys';
 
-export type DuplicateVerdict = 'same' | 'similar' | 'different';
+type DuplicateVerdict = 'same' | 'similar' | 'different';
 
 type Sides = { front: string; back: string; frontLang: Language; backLang?: Language };
 
