@@ -1,8 +1,12 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, getPriority, setPriority } from 'node:os';
 
 import { env, LogLevel, pipeline, type PipelineType } from '@huggingface/transformers';
 
 const MAX_THREADS = 4;
+const NICENESS = 5;
+
+// The model's threads inherit this, and so give way to the server's quick requests.
+setPriority(Math.max(getPriority(), NICENESS));
 
 env.allowRemoteModels = false;
 // Its error reports print a model's inputs, which are users' text.
