@@ -63,6 +63,7 @@ CREATE TABLE cards (
 );
 CREATE INDEX ON cards (user_id, seq);
 CREATE INDEX ON cards (deck_id, user_id);
+CREATE INDEX ON cards (user_id, interval_days) WHERE NOT is_deleted;
 
 -- Each log holds the schedule that it gave, so that undoing one can fall back to another.
 CREATE TABLE review_logs (
