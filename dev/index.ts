@@ -12,6 +12,7 @@ import { devApiUrl } from './app/api-url';
 import { browserAudioFiles } from './app/audio-files';
 import { localBilling } from './app/billing';
 import { browserMediaFiles } from './app/media-files';
+import { withNoticeBanner } from './app/notice-banner';
 import { createDevNotifications } from './app/notifications';
 import { devPlatformSignIn } from './app/platform-sign-in';
 import { browserSecrets } from './app/secrets';
@@ -29,14 +30,14 @@ const system =
       }
     : { secrets, audioFiles, mediaFiles, openSettings: () => void Linking.openSettings() };
 
-registerRootComponent(
-  createApp({
-    ...system,
-    apiUrl,
-    databaseFiles,
-    notifications: createDevNotifications(apiUrl),
-    platformSignIn: devPlatformSignIn,
-    billing: localBilling,
-    AdSlot: SampleBanner,
-  }),
-);
+const App = createApp({
+  ...system,
+  apiUrl,
+  databaseFiles,
+  notifications: createDevNotifications(apiUrl),
+  platformSignIn: devPlatformSignIn,
+  billing: localBilling,
+  AdSlot: SampleBanner,
+});
+
+registerRootComponent(withNoticeBanner(App));

@@ -1,7 +1,7 @@
 import type { Profile } from '@wordwren/core';
 
 import { IconTile, Notice } from '@/components/ui';
-import { useNotificationPermission } from '@/hooks/profile/use-notification-permission';
+import { useNotificationPermission } from '@/hooks/notifications/use-notification-permission';
 import { useProfile } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
 
@@ -15,23 +15,23 @@ const SWITCHES = Object.keys(NOTICE_TILES) as (keyof typeof NOTICE_TILES)[];
 type Props = { onChange: (fields: Partial<Profile>) => void };
 
 export function NotificationsSection({ onChange }: Props) {
-  const { common, profile: text } = useText();
+  const { common, notifications, profile: text } = useText();
   const profile = useProfile();
-  const permission = useNotificationPermission();
+  const { status, ask, openSettings } = useNotificationPermission();
+  const remedies = {
+    askable: { label: notifications.allow, onPress: ask },
+    denied: { label: common.openSettings, onPress: openSettings },
+  };
 
   function change(field: keyof Profile, isOn: boolean) {
     onChange({ [field]: isOn });
-    if (isOn) permission.ask();
+    if (isOn && status === 'askable') ask();
   }
 
   return (
     <Section title={text.notifications}>
-      {permission.isRefused && (
-        <Notice
-          tone="warning"
-          message={text.notificationsOff}
-          action={{ label: common.openSettings, onPress: permission.openSettings }}
-        />
+      {status && status !== 'granted' && (
+        <Notice tone="warning" message={notifications.notAllowed} action={remedies[status]} />
       )}
       {SWITCHES.map((field) => (
         <SwitchRow

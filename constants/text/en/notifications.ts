@@ -1,1 +1,4 @@
-export const notifications = {};
+export const notifications = {
+  notAllowed: 'This device does not allow notifications from Wordwren.',
+  allow: 'Allow notifications',
+};

@@ -32,7 +32,6 @@ export const profile = {
     notifyFavoriteDecks: { title: 'Favourite decks', subtitle: 'Cards added on another device' },
   },
   reminderTime: 'Reminder time',
-  notificationsOff: 'This device does not allow notifications from Wordwren.',
 
   about: 'About',
   credits: 'Credits',

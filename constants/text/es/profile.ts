@@ -37,7 +37,6 @@ export const profile: Catalogue['profile'] = {
     },
   },
   reminderTime: 'Hora del aviso',
-  notificationsOff: 'Este dispositivo no permite las notificaciones de Wordwren.',
 
   about: 'Acerca de',
   credits: 'Créditos',
