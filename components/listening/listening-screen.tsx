@@ -19,7 +19,7 @@ export function ListeningScreen() {
   if (round?.marks) {
     return (
       <PracticeScreen
-        key="result"
+        step="result"
         title={listening.title}
         footer={<Button label={listening.another} onPress={start.run} />}
       >
@@ -38,7 +38,7 @@ export function ListeningScreen() {
       />
     );
     return (
-      <PracticeScreen key="questions" title={listening.title} footer={checkButton}>
+      <PracticeScreen step="questions" title={listening.title} footer={checkButton}>
         <PassagePlayer set={round.set} />
         <QuestionList round={round} onPick={pick} />
       </PracticeScreen>

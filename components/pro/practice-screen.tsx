@@ -1,6 +1,15 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Loaded, Screen, SignInInvitation, TitleBar } from '@/components/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  EmptyState,
+  Loaded,
+  Screen,
+  SignInInvitation,
+  TitleBar,
+} from '@/components/ui';
 import { useEntitlement } from '@/hooks/pro/use-entitlement';
 import {
   usePracticeObstacle,
@@ -10,21 +19,32 @@ import {
 import { useAppNavigation } from '@/hooks/routes';
 import { useText } from '@/hooks/use-text';
 
-type Props = PracticeNeeds & Omit<ComponentProps<typeof Screen>, 'header'> & { title: string };
+type Props = PracticeNeeds &
+  Omit<ComponentProps<typeof Screen>, 'header'> & {
+    title: string;
+    /** A new step starts at the top, and a double tap does not carry over into it. */
+    step?: string;
+  };
 
 /**
  * A screen that needs an account and a connection, and says so when it lacks one.
  * Its children are unmounted meanwhile, so keep a draft in the component that renders it.
  */
-export function PracticeScreen({ title, needsPro, needsModel, ...content }: Props) {
+export function PracticeScreen({ title, step, needsPro, needsModel, ...content }: Props) {
   const obstacle = usePracticeObstacle({ needsPro, needsModel });
   const header = <TitleBar title={title} exit="back" />;
 
-  if (!obstacle) return <Screen header={header} {...content} />;
+  if (obstacle) {
+    return (
+      <Screen header={header}>
+        <ObstacleState obstacle={obstacle} />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={header}>
-      <ObstacleState obstacle={obstacle} />
-    </Screen>
+    <DoubleTapGuard after={step ?? title} style={styles.fill}>
+      <Screen key={step} header={header} {...content} />
+    </DoubleTapGuard>
   );
 }
 
@@ -46,3 +66,7 @@ function ObstacleState({ obstacle }: { obstacle: Obstacle }) {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

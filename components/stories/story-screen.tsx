@@ -24,9 +24,8 @@ import { useText } from '@/hooks/use-text';
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
   const { stories } = useText();
   const { query, move } = useStory(route.params.storyId);
-  // The key starts each passage at the top.
   return (
-    <PracticeScreen key={query.data?.currentNodeId} title={stories.story} needsPro>
+    <PracticeScreen step={query.data?.currentNodeId} title={stories.story} needsPro>
       <Loaded query={query}>{(story) => <Passage story={story} move={move} />}</Loaded>
     </PracticeScreen>
   );

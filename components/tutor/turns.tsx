@@ -77,6 +77,7 @@ function Correction({
 
 function NewWord({
   word,
+  reading,
   translation,
   lang,
   nativeLang,
@@ -88,11 +89,14 @@ function NewWord({
           {word}
         </AppText>
         <AppText variant="caption" colour="muted" lang={nativeLang}>
-          {translation}
+          {reading ? `${reading} · ${translation}` : translation}
         </AppText>
       </Column>
       <SaveButton
-        draft={{ front: { text: word, lang }, back: { text: translation, lang: nativeLang } }}
+        draft={{
+          front: { text: word, lang, reading },
+          back: { text: translation, lang: nativeLang },
+        }}
       />
     </Row>
   );

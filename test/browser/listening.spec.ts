@@ -1,7 +1,5 @@
 import { button, expect, expectAccessible, test } from './support/fixtures';
-import { fixVoice, loseNextReply, openPractice, shownText } from './support/practice';
-
-test.beforeEach(({ page }) => fixVoice(page));
+import { loseNextReply, openPractice, shownText } from './support/practice';
 
 async function pick(page, ...options) {
   for (const name of options) await page.getByRole('radio', { name }).click();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../server/src/http/api-error';
 import { button, expect, expectAccessible, test } from './support/fixtures';
 import {
-  fixVoice,
   followShortcut,
   loseNextReply,
   openPractice,
@@ -75,7 +74,6 @@ test('a reply has a correction, audio and words to save, and the conversation is
   page,
   server,
 }) => {
-  await fixVoice(page);
   await enterCafe(page, server);
   await say(page, 'Yo querer cafe\u0301 ');
   await expect(firstReply(page)).toBeVisible();

@@ -15,7 +15,9 @@ const tutorReplySchema = z.object({
   text: z.string(),
   /** The learner's message put right, and why, in their own language. */
   correction: z.object({ text: z.string(), explanation: z.string() }).nullable(),
-  newWords: z.array(z.object({ word: z.string(), translation: z.string() })),
+  newWords: z.array(
+    z.object({ word: z.string(), reading: z.string().optional(), translation: z.string() }),
+  ),
 });
 export type TutorReply = z.infer<typeof tutorReplySchema>;
 

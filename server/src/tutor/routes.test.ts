@@ -20,15 +20,13 @@ const server = await startPracticeServer(REPLY);
 const conversationId = randomUUID();
 
 function send({ http }, fields = {}) {
-  return http
-    .post('/tutor/messages')
-    .send({
-      id: randomUUID(),
-      conversationId,
-      scenario: 'cafe',
-      text: 'Yo querer café',
-      ...fields,
-    });
+  return http.post('/tutor/messages').send({
+    id: randomUUID(),
+    conversationId,
+    scenario: 'cafe',
+    text: 'Yo querer café',
+    ...fields,
+  });
 }
 
 const read = async ({ http }, path) => (await http.get(path).expect(200)).body;
@@ -106,6 +104,12 @@ test('a correction that changes nothing and a repeated word are dropped', async 
   await server.setModel(replying({ ...REPLY, newWords: [...REPLY.newWords, ...REPLY.newWords] }));
   const { body } = await send(await server.signUp(), { text: 'Quiero un café.' });
   expect(body.reply).toEqual({ ...REPLY, correction: null });
+});
+
+test('a new word in another script comes with its reading', async () => {
+  await server.setModel(replying({ ...REPLY, newWords: [{ word: '茶', translation: 'tea' }] }));
+  const { body } = await send(await server.signUp({ targetLang: 'zh' }));
+  expect(body.reply.newWords).toEqual([{ word: '茶', reading: 'chá', translation: 'tea' }]);
 });
 
 test('a retried message is stored, paid and counted once', async () => {

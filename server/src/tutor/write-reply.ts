@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ModelRequest, ModelServer } from '../engines/model-server/model-server';
 import { askForLearner, modelText } from '../practice/ask-for-learner';
+import { readingOf } from '../words/reading';
 import type { Setting } from './conversations';
 
 export const REMEMBERED_TURNS = 10;
@@ -53,9 +54,15 @@ export async function writeReply(
     signal,
   });
   // Models sometimes "correct" a message to itself, or list a word twice.
+  const distinctWords = [...new Map(reply.newWords.map((entry) => [entry.word, entry])).values()];
   return {
     text: reply.text,
     correction: reply.correction?.text === text ? null : reply.correction,
-    newWords: [...new Map(reply.newWords.map((entry) => [entry.word, entry])).values()],
+    newWords: await Promise.all(
+      distinctWords.map(async (entry) => ({
+        ...entry,
+        reading: await readingOf(entry.word, setting.lang),
+      })),
+    ),
   };
 }

@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
-import wavefile from 'wavefile';
 
-import { RECORDING_RATE, silence } from '../../support/recordings';
 import { button, openApp, openTab } from './fixtures';
 
 /** Signs up a user with this profile and follows one of Home's shortcuts. */
@@ -29,13 +27,4 @@ export function shownText(page: Page, text: string | RegExp) {
 /** Lets the next such request reach the server, and loses its reply. */
 export function loseNextReply(page: Page, path: string) {
   return page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-}
-
-/** Gives Spanish a voice that answers every text with the same long recording. */
-export async function fixVoice(page: Page) {
-  const languages = [{ code: 'es', speech: true, voiceInput: true, scan: true }];
-  const wav = new wavefile.WaveFile();
-  wav.fromScratch(1, RECORDING_RATE, '16', silence(30));
-  await page.route('**/languages', (route) => route.fulfill({ json: { languages } }));
-  await page.route('**/tts', (route) => route.fulfill({ body: Buffer.from(wav.toBuffer()) }));
 }
