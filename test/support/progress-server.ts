@@ -21,6 +21,21 @@ export function earnersOf({ db, progress }: Pick<Dependencies, 'db' | 'progress'
   };
 }
 
+async function read({ http }, path: string) {
+  return (await http.get(path).expect(200)).body;
+}
+
+/** Null for a caller who is in no league this week. */
+async function leagueXp(caller) {
+  const { members } = await read(caller, '/league');
+  return members.find(({ isYou }) => isYou)?.weeklyXp ?? null;
+}
+
+async function achievementsOf(caller) {
+  const { achievements } = await read(caller, '/achievements');
+  return Object.fromEntries(achievements.map(({ key, ...state }) => [key, state]));
+}
+
 /** A test server that collects its notices in `notices`. */
 export async function startProgressServer() {
   const notices: Notice[] = [];
@@ -32,8 +47,7 @@ export async function startProgressServer() {
       progress: createProgressTracker(real, { queue }),
     }),
   });
-  const read = async ({ http }, path: string) => (await http.get(path).expect(200)).body;
-  return { ...server, ...earnersOf(server), notices, read };
+  return { ...server, ...earnersOf(server), notices, read, leagueXp, achievementsOf };
 }
 
 export type ProgressServer = Awaited<ReturnType<typeof startProgressServer>>;
