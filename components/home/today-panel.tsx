@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Column, Panel, ProgressRing, Row } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { countDue } from '@/db/review-queue';
-import { useLibraryQuery } from '@/hooks/library/use-library-query';
+import { useDueCounts } from '@/hooks/decks/use-due-counts';
 import { useAppNavigation, useOpenTab } from '@/hooks/routes';
 import { useHasAccount } from '@/hooks/use-has-account';
 import { useProfile } from '@/hooks/use-profile';
@@ -14,9 +13,9 @@ const RING_SIZE = 74;
 type Props = { todayXp: number };
 
 export function TodayPanel({ todayXp }: Props) {
-  const { home } = useText();
+  const { home, decks } = useText();
   const { dailyGoalXp } = useProfile();
-  const { data: due } = useLibraryQuery(['due', null], (db) => countDue(db, null));
+  const { data: due } = useDueCounts();
 
   return (
     <Panel fill="primary" style={styles.panel}>
@@ -28,7 +27,7 @@ export function TodayPanel({ todayXp }: Props) {
           <AppText colour="onFill">{home.xpToday(todayXp, dailyGoalXp)}</AppText>
           {due && due.newWaiting > 0 && (
             <AppText variant="caption" colour="onFill">
-              {home.newWaiting(due.newWaiting)}
+              {decks.newWaiting(due.newWaiting)}
             </AppText>
           )}
         </Column>

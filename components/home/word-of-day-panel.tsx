@@ -1,6 +1,7 @@
 import type { CardDraft } from '@wordwren/core';
 import { StyleSheet } from 'react-native';
 
+import { SaveButton } from '@/components/save/save-button';
 import { AppText, Column, Notice, Panel, Row, Spinner } from '@/components/ui';
 import { useWordOfDay } from '@/hooks/home/use-word-of-day';
 import { useFailure } from '@/hooks/use-failure';
@@ -44,6 +45,7 @@ function Word({ draft }: { draft: CardDraft }) {
             {back.text}
           </AppText>
         </Column>
+        <SaveButton draft={draft} />
       </Row>
       <Column gap="none">
         <AppText lang={front.lang}>{front.example}</AppText>

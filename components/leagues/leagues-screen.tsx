@@ -1,4 +1,4 @@
-import { leagueContract, type League } from '@wordwren/core';
+import { leagueContract } from '@wordwren/core';
 
 import {
   Button,
@@ -34,7 +34,7 @@ function ThisWeek() {
 
   return (
     <Loaded query={query}>
-      {(league: League) => (
+      {(league) => (
         <>
           <TierPanel league={league} onWeekEnded={() => void query.refetch()} />
           {query.isError && <Notice tone="offline" message={leagues.outOfDate} />}

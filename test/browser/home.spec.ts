@@ -86,6 +86,30 @@ test('Home starts without the server, and turns over at midnight offline', async
   await expect(button(page, /^Tutor/)).toContainText('Needs a connection');
 });
 
+test('the word of the day, saved and reviewed offline, counts at once and joins a league later', async ({
+  page,
+  context,
+  server,
+}) => {
+  await shareClock(page, server, NOON);
+  await openApp(page, server.url, await server.signUp());
+  await button(page, `Save “${spanishWord(TODAY).word}” as a card`).click();
+  await context.setOffline(true);
+  await button(page, 'Create deck and save').click();
+
+  await button(page, 'Start review').click();
+  await button(page, 'Show answer').click();
+  await button(page, /^Good/).click();
+  await button(page, 'Done').click();
+  await expect(page.getByText('1 of 20 XP today')).toBeVisible();
+  await expect(streakOf(page, 1)).toBeVisible();
+
+  await openTab(page, 'Leagues');
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByRole('listitem').filter({ hasText: '(you)' })).toContainText('1 XP');
+});
+
 test('a new device shows the streak before its first sync has ended', async ({ page, server }) => {
   const account = await signUpWithStreak(server, 3);
   await shareClock(page, server, NOON);

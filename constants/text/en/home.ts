@@ -5,7 +5,6 @@ export const home = {
   today: 'Today',
   cardsDue: (cards: number) =>
     cards === 0 ? 'No cards due' : count(cards, 'card due', 'cards due'),
-  newWaiting: (cards: number) => count(cards, 'new waiting', 'new waiting'),
   xpToday: (xp: number, goal: number) => `${xp} of ${goal} XP today`,
   dailyGoal: 'Daily goal',
   startReview: 'Start review',

@@ -6,7 +6,6 @@ export const home: Catalogue['home'] = {
   streakButton: (days) => `Racha de ${count(days, 'día', 'días')}. Abrir los logros`,
   today: 'Hoy',
   cardsDue: (cards) => (cards === 0 ? 'Todo al día' : count(cards, 'pendiente', 'pendientes')),
-  newWaiting: (cards) => `${count(cards, 'nueva', 'nuevas')} en espera`,
   xpToday: (xp, goal) => `${xp} de ${goal} XP hoy`,
   dailyGoal: 'Meta diaria',
   startReview: 'Empezar el repaso',
