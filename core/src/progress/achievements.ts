@@ -26,6 +26,11 @@ export type AchievementKey = keyof typeof ACHIEVEMENTS;
 
 export const ACHIEVEMENT_KEYS = Object.keys(ACHIEVEMENTS) as AchievementKey[];
 
+export function highestThreshold(feat: keyof Feats): number {
+  const relevant = Object.values(ACHIEVEMENTS).filter((achievement) => achievement.feat === feat);
+  return Math.max(...relevant.map(({ threshold }) => threshold));
+}
+
 /** How far the user has come, up to the threshold. */
 export function achievementProgress(key: AchievementKey, feats: Feats): number {
   const { feat, threshold } = ACHIEVEMENTS[key];

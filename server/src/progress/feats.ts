@@ -1,5 +1,6 @@
 import {
   deriveProgress,
+  highestThreshold,
   LEAGUE_TIERS,
   MASTERED_FROM_DAYS,
   type Feats,
@@ -28,16 +29,19 @@ async function measureXp(
   return feats;
 }
 
+/** Stops counting where no achievement asks for more, so a large library syncs as fast as a small one. */
 function measureCards(
   db: Queryable,
   userId: string,
 ): Promise<Pick<Feats, 'cardsSaved' | 'cardsMastered'>> {
   return queryOne(
     db,
-    `SELECT count(*)::int AS "cardsSaved",
-       count(*) FILTER (WHERE interval_days >= $2)::int AS "cardsMastered"
-     FROM cards WHERE user_id = $1 AND NOT is_deleted`,
-    [userId, MASTERED_FROM_DAYS],
+    `WITH kept AS (SELECT interval_days FROM cards WHERE user_id = $1 AND NOT is_deleted)
+     SELECT
+       (SELECT count(*)::int FROM (SELECT FROM kept LIMIT $2) AS saved) AS "cardsSaved",
+       (SELECT count(*)::int FROM (SELECT FROM kept WHERE interval_days >= $3 LIMIT $4) AS mastered)
+         AS "cardsMastered"`,
+    [userId, highestThreshold('cardsSaved'), MASTERED_FROM_DAYS, highestThreshold('cardsMastered')],
   );
 }
 
