@@ -1,6 +1,7 @@
 import type { CardDraft } from '@wordwren/core';
 import { StyleSheet } from 'react-native';
 
+import { PlayButton } from '@/components/audio/play-button';
 import { SaveButton } from '@/components/save/save-button';
 import { AppText, Column, Notice, Panel, Row, Spinner } from '@/components/ui';
 import { useWordOfDay } from '@/hooks/home/use-word-of-day';
@@ -10,6 +11,8 @@ import { useText } from '@/hooks/use-text';
 
 /** That of a word with a one-line example, so that the shortcuts stay put when it arrives. */
 const LOADING_HEIGHT = 135;
+/** The most that fits beside the buttons on a small phone. */
+const MAX_HEADLINE_LENGTH = 10;
 
 export function WordOfDayPanel() {
   const { common, home } = useText();
@@ -33,11 +36,12 @@ export function WordOfDayPanel() {
 
 function Word({ draft }: { draft: CardDraft }) {
   const { front, back } = draft;
+  const isLong = front.text.length > MAX_HEADLINE_LENGTH;
   return (
     <Panel>
       <Row gap="sm">
         <Column grow gap="none" style={styles.headword}>
-          <AppText variant="headline" lang={front.lang}>
+          <AppText variant={isLong ? 'title' : 'headline'} lang={front.lang}>
             {front.text}
           </AppText>
           {front.reading ? <AppText colour="muted">{front.reading}</AppText> : null}
@@ -45,6 +49,7 @@ function Word({ draft }: { draft: CardDraft }) {
             {back.text}
           </AppText>
         </Column>
+        <PlayButton text={front.text} lang={front.lang} />
         <SaveButton draft={draft} />
       </Row>
       <Column gap="none">

@@ -9,7 +9,7 @@ const DAYS_PER_WEEK = 7;
 export type LeagueTier = (typeof LEAGUE_TIERS)[number];
 export type LeagueOutcome = 'promoted' | 'stayed' | 'demoted';
 export type LeagueGroup = { tier: LeagueTier; size: number };
-export type LeagueWeek = { startsAt: Date; endsAt: Date };
+type LeagueWeek = { startsAt: Date; endsAt: Date };
 
 const TIER_STEPS: Record<LeagueOutcome, number> = { promoted: 1, stayed: 0, demoted: -1 };
 
