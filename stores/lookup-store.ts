@@ -3,11 +3,16 @@ import { create } from 'zustand';
 
 import { resetWithAccount } from './session-store';
 
-/** The tapped word that the word sheet is open on. */
-export const useLookupStore = create<{ word: TranslationQuery | null }>(() => ({ word: null }));
+export type TappedWord = TranslationQuery & {
+  /** The translation of the text that the word stands in. */
+  counterpart?: string;
+};
+
+/** The word that the word sheet is open on. */
+export const useLookupStore = create<{ word: TappedWord | null }>(() => ({ word: null }));
 resetWithAccount(useLookupStore);
 
-export function openWord(word: TranslationQuery): void {
+export function openWord(word: TappedWord): void {
   useLookupStore.setState({ word });
 }
 

@@ -12,6 +12,8 @@ type TranslateState = {
   askedText: string;
   /** Its result stays on screen while the next one loads. */
   lastAnswered: TranslationQuery | null;
+  /** A text that came with its translation, by a swap or from History, and so keeps that sense. */
+  known: { text: string; translation: string } | null;
 };
 
 export const useTranslateStore = create<TranslateState>(() => ({
@@ -20,5 +22,10 @@ export const useTranslateStore = create<TranslateState>(() => ({
   inputMode: 'text',
   askedText: '',
   lastAnswered: null,
+  known: null,
 }));
 resetWithAccount(useTranslateStore);
+
+export function expectTranslation(text: string, translation: string): void {
+  useTranslateStore.setState({ known: { text, translation } });
+}

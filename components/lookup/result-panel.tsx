@@ -7,6 +7,7 @@ import { useCopy } from '@/hooks/lookup/use-copy';
 import { useText } from '@/hooks/use-text';
 
 import { Headword } from './headword';
+import { ListenButtons } from './listen-buttons';
 import { TappableText } from './tappable-text';
 
 const MAX_HEADLINE_LENGTH = 16;
@@ -27,6 +28,7 @@ export function ResultPanel({ result, lookedUp }: Props) {
   const buttons = (
     <>
       <RoundButton icon="copy-outline" label={lookup.copy} onPress={() => copy(back.text)} />
+      <ListenButtons text={back.text} lang={back.lang} />
     </>
   );
 
@@ -43,6 +45,7 @@ export function ResultPanel({ result, lookedUp }: Props) {
           words={words}
           lang={back.lang}
           otherLang={front.lang}
+          counterpart={front.text}
         />
       </Headword>
       {viaEnglish ? (

@@ -15,16 +15,26 @@ type Props = Omit<ComponentProps<typeof AppText>, 'children'> & {
   lang: Language;
   /** What a tapped word is translated into. */
   otherLang: Language;
+  /** The text in `otherLang`, which tells what a word means here. */
+  counterpart?: string;
   highlight?: Span;
 };
 
 /** Text in which a tap on any word opens the word sheet. */
-export function TappableText({ text, words, lang, otherLang, highlight, ...props }: Props) {
+export function TappableText({
+  text,
+  words,
+  lang,
+  otherLang,
+  counterpart,
+  highlight,
+  ...props
+}: Props) {
   const { accent } = usePalette();
 
   function lookUp(word: string) {
     haptics.pick();
-    openWord({ text: word, sourceLang: lang, targetLang: otherLang });
+    openWord({ text: word, sourceLang: lang, targetLang: otherLang, counterpart });
   }
 
   return (

@@ -1,5 +1,3 @@
-import type { TranslationQuery } from '@wordwren/core';
-
 import { AppText, Notice, Sheet } from '@/components/ui';
 import { useAnswer, type Answer } from '@/hooks/lookup/use-answer';
 import { useMeanings } from '@/hooks/lookup/use-meanings';
@@ -7,9 +5,10 @@ import { useOpenWord } from '@/hooks/lookup/use-open-word';
 import { useFailure } from '@/hooks/use-failure';
 import { useOnline } from '@/hooks/use-online';
 import { useText } from '@/hooks/use-text';
-import { closeWord } from '@/stores/lookup-store';
+import { closeWord, type TappedWord } from '@/stores/lookup-store';
 
 import { Headword } from './headword';
+import { ListenButtons } from './listen-buttons';
 import { ResultPanel } from './result-panel';
 import { SenseList } from './sense-list';
 import { WaitingPanel } from './waiting-panel';
@@ -26,15 +25,16 @@ export function WordSheet() {
   );
 }
 
-function WordDetails({ word }: { word: TranslationQuery }) {
-  const answer = useAnswer(word);
-  const meanings = useMeanings(answer);
+function WordDetails({ word }: { word: TappedWord }) {
+  const { counterpart, ...query } = word;
+  const answer = useAnswer(query);
+  const meanings = useMeanings(answer, counterpart);
   const { result } = meanings;
   const side = result?.draft.front ?? { text: word.text, lang: word.sourceLang };
 
   return (
     <>
-      <Headword side={side} buttons={null}>
+      <Headword side={side} buttons={<ListenButtons text={side.text} lang={side.lang} />}>
         <AppText variant="headline" lang={side.lang}>
           {side.text}
         </AppText>

@@ -1,6 +1,7 @@
 import type { Example, LanguagePair } from '@wordwren/core';
 import { StyleSheet } from 'react-native';
 
+import { PlayButton } from '@/components/audio/play-button';
 import { TappableText } from '@/components/lookup/tappable-text';
 import { SaveButton } from '@/components/save/save-button';
 import { AppText, Column, Eyebrow, Panel, Row } from '@/components/ui';
@@ -45,9 +46,21 @@ function ExampleRow({ example, pair }: { example: Example; pair: LanguagePair })
   return (
     <Panel role="listitem" style={styles.example}>
       <Column grow gap="none">
-        <TappableText {...studied} otherLang={known.lang} variant="strong" />
-        <TappableText {...known} otherLang={studied.lang} variant="caption" colour="muted" />
+        <TappableText
+          {...studied}
+          otherLang={known.lang}
+          counterpart={known.text}
+          variant="strong"
+        />
+        <TappableText
+          {...known}
+          otherLang={studied.lang}
+          counterpart={studied.text}
+          variant="caption"
+          colour="muted"
+        />
       </Column>
+      <PlayButton bare text={studied.text} lang={studied.lang} />
       <SaveButton bare draft={{ front, back }} />
     </Panel>
   );

@@ -2,58 +2,51 @@ import { MAX_TEXT_LENGTH, type LanguagePair } from '@wordwren/core';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { AppText, Column, Notice, Panel, RoundButton, Row } from '@/components/ui';
+import { MicrophoneDenied } from '@/components/audio/microphone-denied';
+import { AppText, Notice, Panel, RoundButton, Row } from '@/components/ui';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { countedLength } from '@/hooks/translate/text-limit';
+import { useVoiceInput } from '@/hooks/audio/use-voice-input';
 import type { SourceText } from '@/hooks/translate/use-source-text';
 import { useText } from '@/hooks/use-text';
 
-import { ScanButton } from './scan-button';
 import { SourceField } from './source-field';
+import { SourceTools } from './source-tools';
 
 type Props = { source: SourceText; pair: LanguagePair; reading: string | undefined };
 
 export function SourcePanel({ source, pair, reading }: Props) {
   const { translate } = useText();
+  const voice = useVoiceInput(pair.sourceLang, (heard) => source.enter(heard, 'voice'));
   const field = useRef<TextInput>(null);
+  const isEmpty = source.text === '';
 
   function clear() {
     source.type('');
     field.current?.focus();
   }
 
+  const clearButton = (
+    <RoundButton bare icon="close-circle" colour="muted" label={translate.clear} onPress={clear} />
+  );
+
   return (
     <>
       <Panel style={styles.panel}>
         <Row gap="none" style={styles.top}>
           <SourceField ref={field} text={source.text} lang={pair.sourceLang} onType={source.type} />
-          <View style={styles.corner}>
-            {source.text !== '' && (
-              <RoundButton
-                bare
-                icon="close-circle"
-                colour="muted"
-                label={translate.clear}
-                onPress={clear}
-              />
-            )}
-          </View>
+          <View style={styles.corner}>{!isEmpty && clearButton}</View>
         </Row>
         {reading ? (
           <AppText colour="muted" numberOfLines={3}>
             {reading}
           </AppText>
         ) : null}
-        <Row gap="sm" style={styles.tools}>
-          <Column grow>
-            <AppText variant="caption" colour="muted">
-              {translate.length(countedLength(source.text), MAX_TEXT_LENGTH)}
-            </AppText>
-          </Column>
-          <ScanButton pair={pair} />
-        </Row>
+        <View style={styles.tools}>
+          <SourceTools text={source.text} pair={pair} voice={voice} />
+        </View>
       </Panel>
       {source.wasCut && <Notice tone="warning" message={translate.wasCut(MAX_TEXT_LENGTH)} />}
+      {voice.isDenied && <MicrophoneDenied />}
     </>
   );
 }
@@ -62,5 +55,5 @@ const styles = StyleSheet.create({
   panel: { gap: 0 },
   top: { alignItems: 'flex-start' },
   corner: { width: SIZE.touch, marginTop: -SPACE.sm, marginRight: -SPACE.md },
-  tools: { minHeight: SIZE.touch },
+  tools: { minHeight: SIZE.touch, justifyContent: 'center' },
 });

@@ -1,4 +1,3 @@
-import type { TranslationQuery } from '@wordwren/core';
 import { StyleSheet } from 'react-native';
 
 import { Column, Eyebrow, Pill, Row } from '@/components/ui';
@@ -7,17 +6,17 @@ import type { Meanings } from '@/hooks/lookup/use-meanings';
 import { reversed } from '@/hooks/translate/language-pair';
 import { useIsSourceStudied } from '@/hooks/translate/use-is-source-studied';
 import { useText } from '@/hooks/use-text';
-import { openWord } from '@/stores/lookup-store';
+import { openWord, type TappedWord } from '@/stores/lookup-store';
 
 type Props = { meanings: Meanings };
 
 /** An entry's own synonyms are those of its first sense. */
-function synonymsOf({ query, choice }: Meanings, isSourceStudied: boolean): TranslationQuery[] {
+function synonymsOf({ query, choice }: Meanings, isSourceStudied: boolean): TappedWord[] {
   if (!choice) return [];
-  const { entry, sense } = choice;
+  const { entry, sense, term } = choice;
   return isSourceStudied && sense === entry.senses[0] && entry.synonyms.length > 0
-    ? entry.synonyms.map((text) => ({ ...query, text }))
-    : sense.synonyms.map((text) => ({ ...reversed(query), text }));
+    ? entry.synonyms.map((text) => ({ ...query, text, counterpart: term.text }))
+    : sense.synonyms.map((text) => ({ ...reversed(query), text, counterpart: entry.word }));
 }
 
 /** Other words for the chosen sense, in the language being studied where there are any. */

@@ -4,6 +4,7 @@ import { deleteHistoryEntry } from '@/db/history';
 import { useDatabase } from '@/hooks/library/use-database';
 import { useOpenTab } from '@/hooks/routes';
 import { useAction } from '@/hooks/use-action';
+import { expectTranslation } from '@/stores/translate-store';
 
 type EntryActions = { reopen(): void; remove(): void };
 
@@ -13,9 +14,10 @@ export function useEntryActions(entry: HistoryEntry): EntryActions {
   const openTab = useOpenTab();
   const removal = useAction(() => deleteHistoryEntry(db, id));
 
-  return {
-    reopen: () =>
-      openTab({ screen: 'Translate', params: { text, sourceLang, targetLang, inputMode } }),
-    remove: removal.run,
-  };
+  function reopen() {
+    expectTranslation(text, entry.translatedText);
+    openTab({ screen: 'Translate', params: { text, sourceLang, targetLang, inputMode } });
+  }
+
+  return { reopen, remove: removal.run };
 }

@@ -1,7 +1,9 @@
 import {
   matchKey,
+  writesSpaces,
   type CardDraft,
   type Entry,
+  type Language,
   type Sense,
   type Span,
   type Term,
@@ -29,17 +31,27 @@ export function choicesOf(entry: Entry): Choice[] {
   );
 }
 
-/** Where the entries list this translation. A base never stands for its inflected form. */
-export function findListed(
-  { targetLang }: TranslationQuery,
-  { translatedText }: Translation,
-  entries: Entry[],
-): Choice | undefined {
-  const key = matchKey(translatedText, targetLang);
-  return entries
-    .filter((entry) => !entry.inflectedForm)
-    .flatMap(choicesOf)
-    .find(({ term }) => matchKey(term.text, targetLang) === key);
+/** A base never stands for its inflected form unless the user chooses it. */
+function ownChoices(entries: Entry[]): Choice[] {
+  return entries.filter((entry) => !entry.inflectedForm).flatMap(choicesOf);
+}
+
+/** Where the entries list this translation. */
+export function findListed(entries: Entry[], text: string, lang: Language): Choice | undefined {
+  const key = matchKey(text, lang);
+  return ownChoices(entries).find(({ term }) => matchKey(term.text, lang) === key);
+}
+
+/** A form in which one text includes another only as whole words. */
+function asWords(text: string, lang: Language): string {
+  const key = matchKey(text, lang);
+  return writesSpaces(lang) ? ` ${key.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')} ` : key;
+}
+
+/** The commonest sense whose translation occurs in the text. */
+export function findUsedIn(entries: Entry[], text: string, lang: Language): Choice | undefined {
+  const words = asWords(text, lang);
+  return ownChoices(entries).find(({ term }) => words.includes(asWords(term.text, lang)));
 }
 
 export function resultOfTranslation(query: TranslationQuery, translation: Translation): Result {

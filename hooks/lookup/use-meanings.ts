@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import {
   findListed,
+  findUsedIn,
   resultOfChoice,
   resultOfTranslation,
   type Choice,
@@ -21,11 +22,15 @@ export type Meanings = {
   choose(choice: Choice | undefined): void;
 };
 
-/** Lets the user choose which sense of an answer is the result. */
-export function useMeanings({ query, translation, entries }: Answer): Meanings {
+/**
+ * Lets the user choose which sense of an answer is the result. Until then it is the one that the
+ * counterpart, a text in the target language, uses: "banco" beside "The bank is shut" is no bench.
+ */
+export function useMeanings({ query, translation, entries }: Answer, counterpart = ''): Meanings {
   const [picked, choose] = useState<Choice>();
-  const listed = translation && findListed(query, translation, entries);
-  const choice = picked && entries.includes(picked.entry) ? picked : listed;
+  const listed = translation && findListed(entries, translation.translatedText, query.targetLang);
+  const likeliest = findUsedIn(entries, counterpart, query.targetLang) ?? listed;
+  const choice = picked && entries.includes(picked.entry) ? picked : likeliest;
   const result = choice
     ? resultOfChoice(query, choice)
     : translation && resultOfTranslation(query, translation);

@@ -22,16 +22,19 @@ export type Outcome = {
 /** What Translate shows for a text. */
 export function useOutcome(query: TranslationQuery): Outcome {
   const isOnline = useOnline();
-  const lastAnswered = useTranslateStore((state) => state.lastAnswered);
+  const { lastAnswered, known } = useTranslateStore();
   const latest = useAnswer(query);
   const earlier = useAnswer(lastAnswered ?? query);
-  useRecordAnswer(latest);
-  useRetryToast(latest);
 
   const isOfEarlierText =
     latest.isLoading && !latest.isWaitingForEngine && earlier.translation !== undefined;
-  const meanings = useMeanings(isOfEarlierText ? earlier : latest);
+  const shown = isOfEarlierText ? earlier : latest;
+  const counterpart = known?.text === shown.query.text ? known.translation : undefined;
+  const meanings = useMeanings(shown, counterpart);
   const remembered = useRememberedResult(isOnline ? null : query);
+
+  useRecordAnswer(latest, meanings.choice);
+  useRetryToast(latest);
 
   return { latest, meanings, result: meanings.result ?? remembered, isOfEarlierText };
 }

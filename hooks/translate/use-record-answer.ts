@@ -1,26 +1,29 @@
-import type { Translation } from '@wordwren/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { recordTranslation } from '@/db/history';
 import { useDatabase } from '@/hooks/library/use-database';
+import type { Choice } from '@/hooks/lookup/result';
 import type { Answer } from '@/hooks/lookup/use-answer';
 import { useFailure } from '@/hooks/use-failure';
 import { useTranslateStore } from '@/stores/translate-store';
 
-/** Keeps each translation that arrives: in History, and on screen until the next one does. */
-export function useRecordAnswer({ query, translation }: Answer): void {
+/** Keeps each translation on screen until the next one arrives, and in History with its sense. */
+export function useRecordAnswer({ query, translation }: Answer, choice: Choice | undefined): void {
   const db = useDatabase();
   const failure = useFailure();
+  const chosenText = choice?.entry.inflectedForm ? undefined : choice?.term.text;
 
   // A change of account must not record the text again, in the next one's History.
-  const record = useEffectEvent(({ translatedText }: Translation) => {
+  const record = useEffectEvent((translatedText: string) => {
     const { text: sourceText, ...pair } = query;
     const { inputMode } = useTranslateStore.getState();
     useTranslateStore.setState({ lastAnswered: query });
+    // What an engine makes of a word in the wrong language is nothing to look back on.
+    if (translation?.suggestedSourceLang) return;
     recordTranslation(db, { ...pair, sourceText, translatedText, inputMode }).catch(failure.report);
   });
 
   useEffect(() => {
-    if (translation) record(translation);
-  }, [translation]);
+    if (translation) record(chosenText ?? translation.translatedText);
+  }, [translation, chosenText]);
 }

@@ -3,6 +3,7 @@ import type { Language, LanguagePair } from '@wordwren/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { TabRoutes, TranslateRequest } from '@/hooks/routes';
+import { expectTranslation } from '@/stores/translate-store';
 
 import { reversed } from './language-pair';
 import { useLanguagePair } from './use-language-pair';
@@ -48,7 +49,11 @@ export function useTranslator(): Translator {
   }
 
   function swap() {
-    if (outcome.result && !isOutdated) source.type(outcome.result.draft.back.text);
+    if (outcome.result && !isOutdated) {
+      const { front, back } = outcome.result.draft;
+      expectTranslation(back.text, front.text);
+      source.type(back.text);
+    }
     turnAround();
   }
 

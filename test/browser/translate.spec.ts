@@ -25,6 +25,8 @@ test('check 1: on a fresh install, a guest translates "hello"', async ({ page, s
   await expect(resultText(page)).toHaveText('hola');
   await expect(resultPanel(page)).toContainText('Spanish · Starter dictionary');
   await expect(examples(page).first()).toContainText(/hola/i);
+  await expect(button(resultPanel(page), 'Play audio')).toBeVisible();
+  await expect(button(resultPanel(page), 'Play slowly')).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -70,6 +72,7 @@ test('a word of the other language offers to translate from that one', async ({ 
 
   await expect(sourceField(page)).toHaveValue('perro');
   await expect(resultText(page)).toHaveText('dog');
+  await expect(await openHistory(page)).toHaveText([/^perrodog/]);
 });
 
 test('emoji, line breaks and numbers come through, and the result can be copied', async ({

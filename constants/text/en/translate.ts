@@ -8,6 +8,8 @@ export const translate = {
   placeholder: 'Type a word or sentence',
   clear: 'Clear text',
   scan: 'Scan text',
+  speak: 'Speak',
+  transcribing: 'Writing down what you said…',
   length: (used: number, limit: number) => `${numbers.format(used)} / ${numbers.format(limit)}`,
   wasCut: (limit: number) => `The text was cut to its first ${numbers.format(limit)} characters.`,
   emptyTitle: 'Look it up, then keep it',

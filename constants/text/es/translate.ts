@@ -10,6 +10,8 @@ export const translate: Catalogue['translate'] = {
   placeholder: 'Escribe una palabra o frase',
   clear: 'Borrar el texto',
   scan: 'Escanear texto',
+  speak: 'Hablar',
+  transcribing: 'Escribiendo lo que dijiste…',
   length: (used, limit) => `${numbers.format(used)} / ${numbers.format(limit)}`,
   wasCut: (limit) => `El texto se recortó a sus primeros ${numbers.format(limit)} caracteres.`,
   emptyTitle: 'Búscala y quédatela',
