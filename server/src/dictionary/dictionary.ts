@@ -3,9 +3,16 @@ import type { Entry, Language, Translation, TranslationQuery } from '@wordwren/c
 import type { ModelServer } from '../engines/model-server/model-server';
 import type { Infrastructure } from '../infrastructure';
 import type { FoundEntry, LookUp } from './found-entry';
+import { fullEntries, isImportedWord } from './full/full-entries';
+import { createEntryGenerator } from './generated-entries';
+import { createBackgroundImport } from './import/background-import';
 import { mergeEntries } from './merge-entries';
 import { presentEntry } from './present-entry';
 import { starterEntries } from './starter/starter-entries';
+import { exactKey } from './word-keys';
+
+/** No headword or set phrase is longer. */
+export const MAX_PHRASE_LENGTH = 100;
 
 export type DictionaryAnswer = Omit<Translation, 'warnings' | 'words' | 'suggestedSourceLang'>;
 
@@ -33,22 +40,42 @@ function answerOf([entry]: FoundEntry[]): DictionaryAnswer | null {
   };
 }
 
+/** Nothing outranks a starter word that is spelt as typed, so it needs no database. */
+function starterAnswer(lookUp: LookUp): DictionaryAnswer | null {
+  const typed = exactKey(lookUp.word, lookUp.lang);
+  return answerOf(starterEntries(lookUp).filter(({ foundAs }) => foundAs === typed));
+}
+
 export function createDictionary(
-  _infrastructure: Infrastructure,
-  _modelServer: ModelServer | null,
+  infrastructure: Infrastructure,
+  modelServer: ModelServer | null,
 ): Dictionary {
-  const find = async (lookUp: LookUp) => mergeEntries(starterEntries(lookUp), lookUp);
+  const { db } = infrastructure;
+  const importIfMissing = createBackgroundImport(infrastructure);
+  const generate = modelServer && createEntryGenerator(modelServer);
+
+  const findListed = async (lookUp: LookUp) =>
+    mergeEntries(starterEntries(lookUp), await fullEntries(db, lookUp), lookUp);
 
   return {
-    async translate({ text, sourceLang, targetLang }) {
-      return answerOf(await find({ word: text, lang: sourceLang, targetLang }));
+    async translate({ text: word, sourceLang: lang, targetLang }) {
+      [lang, targetLang].forEach(importIfMissing);
+      const lookUp = { word, lang, targetLang };
+      return starterAnswer(lookUp) ?? answerOf(await findListed(lookUp));
     },
+
     async knows(word, lang) {
-      return starterEntries({ word, lang, targetLang: 'en' }).length > 0;
+      const isStarterWord = starterEntries({ word, lang, targetLang: 'en' }).length > 0;
+      return isStarterWord || isImportedWord(db, word, lang);
     },
-    async entries(lookUp) {
-      const found = await find(lookUp);
-      return Promise.all(found.map((entry) => presentEntry(entry, lookUp.targetLang)));
+
+    async entries(lookUp, signal) {
+      const { word, lang, targetLang } = lookUp;
+      [lang, targetLang].forEach(importIfMissing);
+      if (lang === targetLang || word.length > MAX_PHRASE_LENGTH) return [];
+      const listed = await findListed(lookUp);
+      const found = listed.length === 0 && generate ? await generate(lookUp, signal) : listed;
+      return Promise.all(found.map((entry) => presentEntry(entry, targetLang)));
     },
   };
 }

@@ -1,6 +1,6 @@
 import lemmatize from 'wink-lemmatizer';
 
-export type EnglishBase = { word: string; partOfSpeech: keyof typeof lemmatize };
+export type EnglishBase = { base: string; partOfSpeech: keyof typeof lemmatize };
 
 /** The lemmatiser reads "hoped" as "hop", which would have doubled its consonant. */
 function verbBase(word: string): string {
@@ -13,9 +13,9 @@ function verbBase(word: string): string {
 /** The dictionary forms of which a lower-case English word or phrase may be an inflection. */
 export function englishBases(text: string): EnglishBase[] {
   const bases: EnglishBase[] = [
-    { partOfSpeech: 'noun', word: text.replace(/[a-z]{4,}$|\bmen$/, lemmatize.noun) },
-    { partOfSpeech: 'verb', word: text.replace(/^[a-z]+(?!\S)/, verbBase) },
-    { partOfSpeech: 'adjective', word: text.replace(/^[a-z]+$/, lemmatize.adjective) },
+    { partOfSpeech: 'noun', base: text.replace(/[a-z]{4,}$|\bmen$/, lemmatize.noun) },
+    { partOfSpeech: 'verb', base: text.replace(/^[a-z]+(?!\S)/, verbBase) },
+    { partOfSpeech: 'adjective', base: text.replace(/^[a-z]+$/, lemmatize.adjective) },
   ];
-  return bases.filter(({ word }) => word !== text);
+  return bases.filter(({ base }) => base !== text);
 }

@@ -1,12 +1,19 @@
-import { MAX_EXAMPLES, type Entry, type Example, type Language, type Sense } from '@wordwren/core';
+import {
+  MAX_EXAMPLES,
+  type Entry,
+  type Example,
+  type Language,
+  type Sense,
+  type Term,
+} from '@wordwren/core';
 
+import { readingOf } from '../words/reading';
 import { splitWords } from '../words/split-words';
 import type { FoundEntry, FoundSense } from './found-entry';
 import { findHighlight } from './highlight';
 
-async function markSentence(text: string, term: string, lang: Language) {
-  const words = await splitWords(text, lang);
-  return { words, highlight: findHighlight({ text, words }, term, lang) };
+async function withReading(term: Term, lang: Language): Promise<Term> {
+  return { ...term, reading: term.reading ?? (await readingOf(term.text, lang)) };
 }
 
 async function presentSense(
@@ -15,25 +22,42 @@ async function presentSense(
   targetLang: Language,
 ): Promise<Sense> {
   const translation = sense.translations[0]?.text ?? '';
-  const examples = sense.examples.slice(0, MAX_EXAMPLES).map(async (pair): Promise<Example> => {
-    const source = await markSentence(pair.source, word, lang);
-    const target = await markSentence(pair.target, translation, targetLang);
-    return {
-      ...pair,
-      sourceWords: source.words,
-      targetWords: target.words,
-      sourceHighlight: source.highlight,
-      targetHighlight: target.highlight,
-    };
-  });
-  return { ...sense, examples: await Promise.all(examples) };
+  const examples = sense.examples
+    .slice(0, MAX_EXAMPLES)
+    .map(
+      async ({
+        source,
+        target,
+        sourceForm = word,
+        targetForm = translation,
+      }): Promise<Example> => ({
+        source,
+        target,
+        sourceWords: await splitWords(source, lang),
+        targetWords: await splitWords(target, targetLang),
+        sourceHighlight: findHighlight(source, sourceForm, lang),
+        targetHighlight: findHighlight(target, targetForm, targetLang),
+      }),
+    );
+  return {
+    ...sense,
+    translations: await Promise.all(
+      sense.translations.map((term) => withReading(term, targetLang)),
+    ),
+    examples: await Promise.all(examples),
+  };
 }
 
-/** Splits each example into words that can be tapped, and marks the entry's word in it. */
-export async function presentEntry(entry: FoundEntry, targetLang: Language): Promise<Entry> {
+/** Fills in readings, splits each example into words that can be tapped, and marks the entry's word. */
+export async function presentEntry(found: FoundEntry, targetLang: Language): Promise<Entry> {
+  const { foundAs: _foundAs, ...entry } = found;
   const senses = await Promise.all(
-    entry.senses.map((sense) => presentSense(sense, entry, targetLang)),
+    entry.senses.map((sense) => presentSense(sense, found, targetLang)),
   );
-  const examples = senses.flatMap((sense) => sense.examples).slice(0, MAX_EXAMPLES);
-  return { ...entry, senses, examples };
+  return {
+    ...entry,
+    reading: entry.reading ?? (await readingOf(entry.word, entry.lang)),
+    senses,
+    examples: senses.flatMap((sense) => sense.examples).slice(0, MAX_EXAMPLES),
+  };
 }

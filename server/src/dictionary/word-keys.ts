@@ -1,36 +1,29 @@
-import type { Language } from '@wordwren/core';
+import { matchKey, searchForm, type Language } from '@wordwren/core';
 
-// Hebrew points, Arabic vowels and tatweel, and the stress marks of Cyrillic vowels.
-const OPTIONAL_MARKS =
-  /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u064B-\u0652\u0670]|\u0640|(?<=[аеиоуыэюяіїєър])[\u0300\u0301\u0304\u030F\u0311]+/gu;
-const EDGE_PUNCTUATION = /^[\p{P}\s]+|[\p{P}\s]+$/gu;
-const ACCENTS = /[\u0300-\u036F\u0653-\u0655]/gu;
-// prettier-ignore
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك',
-};
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'gu');
+// Imported rows store these keys, so a change here needs every language imported again.
 
-/** The word as it is written outside dictionaries. */
-export function withoutOptionalMarks(text: string): string {
-  return text.normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC');
+/** Ends at an apostrophe, so that "l'eau" is two words. */
+export const SPACED_WORD = /(?:[\p{L}\p{M}]|\u200C)+['’]?/gu;
+
+const JOINERS = /\u200C|\u200D/g;
+const HAMZA_AND_MADDA = /[\u0653-\u0655]/g;
+/** Keyboards and habits differ on these. */
+const ARABIC_VARIANTS: Record<string, string> = { ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك' };
+
+/** Equal for texts that differ only in case, spacing, commas, end punctuation or optional marks. */
+export function exactKey(text: string, lang?: Language): string {
+  return matchKey(text, lang).replace(JOINERS, '').replaceAll(', ', ' ');
 }
 
-/** Equal for texts that differ only in case, width, spacing, end punctuation or optional marks. */
-export function exactKey(text: string, lang: Language): string {
-  const tidy = text.normalize('NFKC');
-  return withoutOptionalMarks(lang === 'tr' ? tidy.toLocaleLowerCase(lang) : tidy.toLowerCase())
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[‘’ʼ]/g, "'")
-    .replace(/[\s,]+/g, ' ')
-    .replace(EDGE_PUNCTUATION, '');
+export function loosen(key: string): string {
+  return searchForm(key)
+    .replaceAll('-', '')
+    .replace(HAMZA_AND_MADDA, '')
+    .replace(/[ةىیک]/g, (letter) => ARABIC_VARIANTS[letter] ?? letter)
+    .normalize('NFC');
 }
 
-/** Also equal for a word typed without its accents. */
-export function looseKey(text: string, lang: Language): string {
-  return exactKey(text, lang)
-    .normalize('NFD')
-    .replace(ACCENTS, '')
-    .normalize('NFC')
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+/** Also equal for a word typed without its accents or hyphens. */
+export function looseKey(text: string): string {
+  return loosen(exactKey(text));
 }

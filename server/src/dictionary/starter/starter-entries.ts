@@ -1,15 +1,23 @@
 import type { Language, Term } from '@wordwren/core';
 
-import { englishBases } from '../english-bases';
-import type { FoundEntry, LookUp, SentencePair } from '../found-entry';
+import type { FoundEntry, Languages, LookUp, SentencePair } from '../found-entry';
+import { caseHandicap } from '../ranking';
+import { ruleBases } from '../rule-bases';
 import { exactKey, looseKey } from '../word-keys';
 import { CONCEPTS, starterLanguage, starterRow, type Concept } from './starter-files';
 
 const FULL_STOP = /[.。।۔]$/;
 
+/** The English file lists a word's commonest sense first. Elsewhere that is the one taught first. */
 function conceptsOf(text: string, lang: Language): Concept[] {
-  const rows = starterLanguage(lang).byKey.get(looseKey(text, lang)) ?? [];
-  return rows.flatMap(({ id }) => CONCEPTS.get(id) ?? []);
+  const rows = starterLanguage(lang).byKey.get(looseKey(text)) ?? [];
+  const concepts = rows.flatMap(({ id }) => CONCEPTS.get(id) ?? []);
+  if (lang === 'en') return concepts;
+  const isWord = ({ gloss }: Concept) => Number(gloss !== '');
+  const handicap = (concept: Concept) => caseHandicap(text, termOf(concept, lang).text, lang);
+  return concepts.sort(
+    (a, b) => isWord(b) - isWord(a) || handicap(a) - handicap(b) || a.level.localeCompare(b.level),
+  );
 }
 
 function termOf({ id, kind }: Concept, lang: Language): Term {
@@ -20,7 +28,7 @@ function termOf({ id, kind }: Concept, lang: Language): Term {
 
 export function starterExamples(
   { exampleIds }: Concept,
-  { lang, targetLang }: Omit<LookUp, 'word'>,
+  { lang, targetLang }: Languages,
 ): SentencePair[] {
   return exampleIds.map((id) => ({
     source: starterRow(id, lang).term.text,
@@ -38,6 +46,7 @@ function entryOf(concept: Concept, lookUp: LookUp): FoundEntry {
     gender,
     reading,
     origin: 'starter',
+    foundAs: exactKey(text, lang),
     synonyms: starterRow(concept.id, lang).synonyms,
     senses: [
       {
@@ -50,15 +59,18 @@ function entryOf(concept: Concept, lookUp: LookUp): FoundEntry {
   };
 }
 
-/** One entry for each sense of the word, then of each English word that it is a form of. */
+/** One entry for each sense of the word, then of each word that it may stand for. */
 export function starterEntries(lookUp: LookUp): FoundEntry[] {
   const { word, lang } = lookUp;
-  const inflectedForm = exactKey(word, lang);
-  const baseConcepts = (lang === 'en' ? englishBases(inflectedForm) : []).flatMap((base) =>
-    conceptsOf(base.word, lang).filter(({ kind }) => kind === base.partOfSpeech),
+  const ofBases = ruleBases(exactKey(word, lang), lang).flatMap(
+    ({ form, base, inflected, partOfSpeech }) =>
+      conceptsOf(base, lang)
+        .filter(({ kind }) => kind === (partOfSpeech ?? kind))
+        .map((concept) => ({
+          ...entryOf(concept, lookUp),
+          inflectedForm: inflected ? form : undefined,
+          foundAs: form,
+        })),
   );
-  return [
-    ...conceptsOf(word, lang).map((concept) => entryOf(concept, lookUp)),
-    ...baseConcepts.map((concept) => ({ ...entryOf(concept, lookUp), inflectedForm })),
-  ];
+  return [...conceptsOf(word, lang).map((concept) => entryOf(concept, lookUp)), ...ofBases];
 }

@@ -1,10 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import type { Gender, Language, Level, PartOfSpeech, Term } from '@wordwren/core';
 
+import { addTo } from '../collections';
+import { readDataTable } from '../data-table';
 import { looseKey } from '../word-keys';
-
-const STARTER_DIR = new URL('../../../data/starter/', import.meta.url);
 
 /** What the rows of one id mean, in every language. */
 export type Concept = {
@@ -22,19 +20,9 @@ type StarterLanguage = { byId: Map<string, StarterRow>; byKey: Map<string, Start
 
 const languages = new Map<Language, StarterLanguage>();
 
-function readTable(lang: Language): Partial<Record<string, string>>[] {
-  const [header = [], ...rows] = readFileSync(new URL(`${lang}.tsv`, STARTER_DIR), 'utf8')
-    .trimEnd()
-    .split('\n')
-    .map((line) => line.split('\t'));
-  return rows.map((row) =>
-    Object.fromEntries(header.map((name, column) => [name, row[column] || undefined])),
-  );
-}
-
 function readConcepts(): Map<string, Concept> {
   const concepts = new Map<string, Concept>();
-  for (const { id = '', pos, level, sense = '', uses } of readTable('en')) {
+  for (const { id = '', pos, level, sense = '', uses } of readDataTable('starter/en.tsv')) {
     const kind = pos as Concept['kind'];
     concepts.set(id, { id, kind, level: level as Level, gloss: sense, exampleIds: [] });
     for (const used of uses?.split(' ') ?? []) concepts.get(used)?.exampleIds.push(id);
@@ -44,12 +32,13 @@ function readConcepts(): Map<string, Concept> {
 
 function readLanguage(lang: Language): StarterLanguage {
   const language: StarterLanguage = { byId: new Map(), byKey: new Map() };
-  for (const { id = '', text = '', gender, reading, synonyms } of readTable(lang)) {
+  for (const { id = '', text = '', gender, reading, synonyms } of readDataTable(
+    `starter/${lang}.tsv`,
+  )) {
     const term = { text, gender: gender as Gender | undefined, reading };
     const row = { id, term, synonyms: synonyms?.split('|') ?? [] };
-    const key = looseKey(text, lang);
     language.byId.set(id, row);
-    language.byKey.set(key, [...(language.byKey.get(key) ?? []), row]);
+    addTo(language.byKey, looseKey(text), row);
   }
   return language;
 }

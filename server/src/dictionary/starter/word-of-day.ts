@@ -9,6 +9,7 @@ import {
 } from '@wordwren/core';
 
 import { localDateIn } from '../../clock';
+import type { Languages } from '../found-entry';
 import { starterExamples } from './starter-entries';
 import { CONCEPTS, starterRow, type Concept } from './starter-files';
 
@@ -16,8 +17,6 @@ const FIRST_DAY = '1900-01-01';
 const KINDS: Concept['kind'][] = ['noun', 'verb', 'adjective', 'adverb'];
 /** A week, and a day on each side for the zones behind and ahead of UTC. */
 const DAYS_SERVED = 9;
-
-type Languages = { lang: Language; targetLang: Language };
 
 function shuffleRank({ id }: Concept): number {
   return createHash('sha256').update(id).digest().readUInt32BE();

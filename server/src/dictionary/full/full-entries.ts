@@ -1,0 +1,124 @@
+import type { Language } from '@wordwren/core';
+
+import type { Queryable } from '../../database/pool';
+import { groupBy } from '../collections';
+import type { FoundEntry, Languages, LookUp, SentencePair } from '../found-entry';
+import { caseHandicap, isWorthShowing, scoreAsBase } from '../ranking';
+import type { Base } from '../rule-bases';
+import { exactKey, looseKey } from '../word-keys';
+import { findCandidates, type Candidate } from './candidates';
+import { groupSenses, type RankedSense } from './group-senses';
+import { possibleBases } from './bases';
+import { findPairs, findSentences, isEnglishWord } from './queries';
+
+type RankedEntry = Omit<FoundEntry, 'senses'> & { senses: RankedSense[]; score: number };
+
+/** How the typed text leads to the candidate's headword, if it does. */
+function wayTo({ head, partOfSpeech }: Candidate, bases: Base[], { word, lang }: LookUp) {
+  const ways = bases.filter((way) => {
+    // A listed form names its base exactly; one that a rule found is in lower case.
+    const isListed = way.inflected && !way.partOfSpeech;
+    const isBase = way.base === head.text || (!isListed && way.base === exactKey(head.text, lang));
+    return isBase && (way.partOfSpeech ?? partOfSpeech) === partOfSpeech;
+  });
+  if (looseKey(head.text) === looseKey(word)) {
+    ways.unshift({ form: exactKey(head.text, lang), base: head.text, inflected: false });
+  }
+  return ways.find(({ form }) => form === exactKey(word, lang)) ?? ways[0];
+}
+
+/** One entry for each part of speech of a headword. */
+function entriesOf(candidates: Candidate[], bases: Base[], lookUp: LookUp): RankedEntry[] {
+  const worthShowing = candidates.filter((candidate, _, [best = candidate]) =>
+    isWorthShowing(candidate.score, best.score),
+  );
+
+  return [...groupBy(worthShowing, ({ partOfSpeech }) => partOfSpeech).values()].flatMap(
+    (ofPart) => {
+      const [best] = ofPart;
+      const way = best && wayTo(best, bases, lookUp);
+      if (!way) return [];
+      return {
+        word: best.head.text,
+        lang: lookUp.lang,
+        partOfSpeech: best.partOfSpeech,
+        gender: best.head.gender,
+        reading: best.head.reading,
+        inflectedForm: way.inflected ? way.form : undefined,
+        origin: 'dictionary',
+        senses: groupSenses(ofPart),
+        synonyms: best.headSynonyms,
+        foundAs: way.form,
+        score: best.score,
+      };
+    },
+  );
+}
+
+function likeliestFirst(entries: RankedEntry[], { word: typed, lang }: LookUp): RankedEntry[] {
+  const rankOf = ({ word, score, inflectedForm }: RankedEntry) => {
+    const asTyped = score - caseHandicap(typed, word, lang);
+    return inflectedForm ? scoreAsBase(asTyped) : asTyped;
+  };
+  const isOutclassed = (entry: RankedEntry) =>
+    entries.some(
+      ({ foundAs, score }) => foundAs === entry.foundAs && !isWorthShowing(entry.score, score),
+    );
+  return entries.filter((entry) => !isOutclassed(entry)).sort((a, b) => rankOf(b) - rankOf(a));
+}
+
+async function withExamples(
+  db: Queryable,
+  entries: RankedEntry[],
+  { lang, targetLang }: Languages,
+): Promise<FoundEntry[]> {
+  const ids = entries.flatMap(({ senses }) => senses.flatMap(({ exampleIds }) => exampleIds));
+  const sources = await findSentences(db, lang, ids);
+  const targets = await findSentences(db, targetLang, ids);
+
+  const exampleOf = (id: number, word: string, translation = ''): SentencePair[] => {
+    const [source, target] = [sources.get(id), targets.get(id)];
+    const english = (source ?? target)?.english;
+    if (!english) return [];
+    return [
+      {
+        source: source?.text ?? english,
+        target: target?.text ?? english,
+        sourceForm: source?.forms[word],
+        targetForm: target?.forms[translation],
+      },
+    ];
+  };
+  return entries.map(({ score: _score, ...entry }) => ({
+    ...entry,
+    senses: entry.senses.map(({ exampleIds, ...sense }) => ({
+      ...sense,
+      examples: exampleIds.flatMap((id) => exampleOf(id, entry.word, sense.translations[0]?.text)),
+    })),
+  }));
+}
+
+/** The imported dictionary's entries, the likeliest first. */
+export async function fullEntries(db: Queryable, lookUp: LookUp): Promise<FoundEntry[]> {
+  const bases = await possibleBases(db, lookUp.word, lookUp.lang);
+  const candidates = await findCandidates(
+    db,
+    [lookUp.word, ...bases.map(({ base }) => base)],
+    lookUp,
+  );
+  candidates.sort((a, b) => b.score - a.score);
+  const entries = [...groupBy(candidates, ({ head }) => head.text).values()].flatMap((ofHeadword) =>
+    entriesOf(ofHeadword, bases, lookUp),
+  );
+  return withExamples(db, likeliestFirst(entries, lookUp), lookUp);
+}
+
+export async function isImportedWord(
+  db: Queryable,
+  text: string,
+  lang: Language,
+): Promise<boolean> {
+  const words = [text, ...(await possibleBases(db, text, lang)).map(({ base }) => base)];
+  if (lang === 'en') return isEnglishWord(db, words);
+  return (await findPairs(db, lang, 'word', words)).length > 0;
+}

@@ -1,0 +1,113 @@
+import type { Language } from '@wordwren/core';
+
+import { englishBases } from './english-bases';
+import { dice } from './import/align';
+import type { Pair } from './import/pair-table';
+import { coarsensEnglish, coarsensWord, isLabelled } from './import/pair-traits';
+import { isGrim } from './sources/decency';
+
+const { log, log1p, max, min, sqrt } = Math;
+
+/** How likely a pair is to be the everyday answer, on a log scale, for each direction. */
+export type Scores = { fromEnglish: number; intoEnglish: number };
+
+type Signal = [fromEnglish: number, intoEnglish: number, measure: (pair: Pair) => number | boolean];
+
+const witnesses = ({ listings }: Pair) => listings[0]?.witnesses ?? 0;
+const mostWitnesses = (pairs: Pair[]) => max(...pairs.map(witnesses));
+const samePart = ({ english, partOfSpeech }: Pair) =>
+  english.pairs.filter((other) => other.partOfSpeech === partOfSpeech);
+
+// prettier-ignore
+export const SIGNALS: Record<string, Signal> = {
+  // What the sentences show.
+  meetRegularly: [1.4, 0.7, (pair) => sqrt(dice(pair, pair.meetings))],
+  meetOften: [0.6, 0.7, ({ meetings }) => log1p(meetings)],
+  meetAtAll: [0.1, 1.4, ({ meetings }) => meetings > 0],
+  usualRendering: [1.2, 0.8, ({ meetings, english }) => meetings / (english.occurrences + 1)],
+  frequentWord: [0.1, 0, ({ word }) => log1p(word.occurrences)],
+  wordInUse: [1, 0, ({ word }) => word.occurrences > 0],
+
+  // What the lists of translations show.
+  commonSense: [0.4, 0.9, (pair) => log1p(witnesses(pair))],
+  mainSense: [1.5, 0.5, (pair) => witnesses(pair) / max(1, mostWitnesses(pair.english.pairs))],
+  mainPart: [1.2, 0, (pair) => (1 + mostWitnesses(samePart(pair))) / (1 + mostWitnesses(pair.english.pairs))],
+  richestPart: [1.2, 0.5, (pair) => samePart(pair).length / pair.english.pairs.length],
+  listedFirst: [0.6, 0, ({ listings }) => log1p(listings.filter(({ position }) => position === 0).length)],
+  listedLate: [-0.6, -0.4, ({ listings }) => log1p(listings[0]?.position ?? 0)],
+  versatileWord: [0.4, 0, ({ word }) => log1p(word.pairs.filter(({ listings }) => listings.length > 0).length)],
+  versatileEnglish: [0, 0.5, ({ english }) => log(english.pairs.length)],
+
+  // What the word's definitions show.
+  mentioned: [0.8, 0.5, ({ mention }) => mention !== undefined],
+  leftUnmentioned: [-0.9, -0.5, ({ mention, word }) => !mention && word.definitions.length > 0],
+  firstDefinition: [0.5, 0.3, ({ mention, word }) => mention !== undefined && mention.definition === word.definitions[0]],
+  lateDefinition: [-0.6, -0.3, ({ mention }) => log1p(mention?.sensePosition ?? 0)],
+  mentionedLate: [-0.9, -0.6, ({ mention }) => log1p(mention?.termPosition ?? 0)],
+  wordyEnglish: [0, -1.2, ({ english }) => log(english.text.split(' ').length)],
+
+  // What a learner should not meet first. These weights are chosen; those above are fitted.
+  technical: [-0.4, -0.5, (pair) => isLabelled(pair, 'technical')],
+  marked: [-1, -0.5, (pair) => isLabelled(pair, 'marked')],
+  rare: [-1.5, -1.5, (pair) => isLabelled(pair, 'rare')],
+  perfective: [-1.5, 0, ({ perfective = false }) => perfective],
+  unconfirmed: [-1, 0, ({ listings, meetings }) => meetings === 0 && listings.every(({ borrowed }) => borrowed)],
+  inflectedEnglish: [-10, -1, ({ english }) => !english.hasEntry && !english.text.includes(' ') && englishBases(english.text).length > 0],
+  name: [-1, -1, ({ partOfSpeech }) => partOfSpeech === 'name'],
+  grim: [0, -2, ({ english }) => isGrim(english.text)],
+  coarseWord: [-10, 0, coarsensEnglish],
+  coarseEnglish: [0, -10, coarsensWord],
+  baseline: [1, 1.5, () => 1],
+};
+
+const SIGNAL_LIST = Object.values(SIGNALS);
+
+/** Below this a translation is a curiosity, and shows only if the best is little better. */
+const SOUND_SCORE = 3;
+const CLOSE_GAP = 1.5;
+/** How far a translation may trail its sense's first before it counts only as a synonym. */
+const ALTERNATIVE_GAP = 3;
+const SHARED_SENSE_BONUS = 2;
+const BASE_HANDICAP = 5;
+const CASE_HANDICAP = 5;
+
+export function scorePair(pair: Pair): Scores {
+  const scores = { fromEnglish: 0, intoEnglish: 0 };
+  for (const [fromEnglish, intoEnglish, measure] of SIGNAL_LIST) {
+    const value = Number(measure(pair));
+    scores.fromEnglish += fromEnglish * value;
+    scores.intoEnglish += intoEnglish * value;
+  }
+  return scores;
+}
+
+/** Scores the way from a word into English and on into a third language. */
+export function scoreThroughEnglish(
+  steps: { first: Scores; second: Scores; bestSecond: Scores },
+  sharesSense: boolean,
+): number {
+  const { first, second, bestSecond } = steps;
+  const shortfall = max(bestSecond.fromEnglish, 2 * SOUND_SCORE) - second.fromEnglish;
+  return (
+    first.intoEnglish - shortfall + (sharesSense ? SHARED_SENSE_BONUS : -SHARED_SENSE_BONUS) / 2
+  );
+}
+
+/** A word's own entry leads, unless it is a curiosity and the word is a form of a common one. */
+export function scoreAsBase(score: number): number {
+  return min(score - BASE_HANDICAP, SOUND_SCORE);
+}
+
+/** Phones capitalise what is typed, so a capital says something only in German. */
+export function caseHandicap(typed: string, headword: string, lang: Language): number {
+  const [typedCapital, hasCapital] = [typed, headword].map((text) => /^\p{Lu}/u.test(text));
+  return typedCapital !== hasCapital && (hasCapital || lang === 'de') ? CASE_HANDICAP : 0;
+}
+
+export function isWorthShowing(score: number, bestScore: number): boolean {
+  return score >= SOUND_SCORE || score >= bestScore - CLOSE_GAP;
+}
+
+export function isAlternative(score: number, firstScore: number): boolean {
+  return score >= firstScore - ALTERNATIVE_GAP;
+}

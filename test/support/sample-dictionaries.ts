@@ -1,0 +1,76 @@
+import { dictionaryFiles, glossLine } from './dictionary-files';
+
+export const SAMPLE_LANGUAGES = ['es', 'fr', 'de', 'uk', 'ja', 'th', 'zh'] as const;
+
+/** A few lines of our own for each language, in the formats of the public files. */
+export const SAMPLE_DICTIONARIES = {
+  ...dictionaryFiles('es', {
+    translations: [
+      'bank {n} (a ridge of sand under water) :: bajío {m}',
+      'bank {n} (firm that holds money) :: banca {f}, banco {m}',
+      'found {v} (to set up) :: fundar',
+      'harbor {n} (shelter for ships) :: puerto {m}',
+      'rooster {n} (male chicken) :: gallo {m}',
+      'seal {n} (a stamp in wax) :: sello {m}',
+      'seal {n} (sea mammal) :: foca {f}',
+      'lorry {n} (goods vehicle) SEE: truck ::',
+      'truck {n} (heavy goods vehicle) :: troca {f} [Mexico, slang], camión {m}',
+    ],
+    glosses: [
+      glossLine('banco|bancos', { noun: ['bank', 'bench'] }),
+      glossLine('camión|camiones', { noun: ['truck, lorry'] }),
+      glossLine('dar|dio|doy', { verb: ['to give'] }),
+      glossLine('darse cuenta', { verb: ['(idiomatic) to realize'] }),
+      glossLine('foca|focas', { noun: ['seal'] }),
+      glossLine('gallo', { noun: ['cock, rooster'] }),
+      glossLine('sello|sellos', { noun: ['stamp', 'seal'] }),
+      glossLine('susurrar|susurró|susurro', { verb: ['to whisper'] }),
+      glossLine('susurro', { noun: ['murmur'] }),
+      glossLine('venir|vino|vengo', { verb: ['to come'] }),
+      glossLine('vino|vinos', { noun: ['wine'] }),
+    ],
+    sentences: [
+      ['The seals are asleep on the ice.', 'Las focas duermen sobre el hielo.'],
+      ['We saw a seal near the boat.', 'Vimos una foca cerca del barco.'],
+      ['The hunters killed a seal there.', 'Los cazadores mataron una foca allí.'],
+      ['That seal took my fucking fish.', 'Esa foca se llevó mi pescado.'],
+      ['The bank shuts at two.', 'El banco cierra a las dos.'],
+    ],
+  }),
+  ...dictionaryFiles('fr', {
+    translations: ['seal {n} (a stamp in wax) :: sceau {m}', 'seal {n} (sea mammal) :: phoque {m}'],
+    glosses: [
+      glossLine('manger|mangé|mange|avoir + past participle', { verb: ['(transitive) to eat'] }),
+      glossLine('bistro', { noun: ['small restaurant'] }),
+      glossLine('bistrot', { noun: ['Alternative form of bistro'] }),
+    ],
+    sentences: [['We saw a seal near the boat.', 'Nous avons vu un phoque près du bateau.']],
+  }),
+  ...dictionaryFiles('de', {
+    glosses: [
+      glossLine('Termin', { noun: ['deadline'] }),
+      glossLine('Frist', { noun: ['deadline'] }),
+      glossLine('Kröte', { noun: ['toad'] }),
+      glossLine('Weg', { noun: ['path'] }),
+      glossLine('weg', { adv: ['away'] }),
+    ],
+  }),
+  ...dictionaryFiles('uk', { glosses: [glossLine('строк|strok|стро́ки', { noun: ['deadline'] })] }),
+  ...dictionaryFiles('ja', {
+    translations: ['chew {v} (to grind with the teeth) :: 噛む /かむ, kamu/'],
+    glosses: [
+      glossLine('karaage', { romanization: ['Rōmaji transcription of からあげ'] }),
+      glossLine('からあげ'),
+      glossLine('唐揚げ', { noun: ['karaage; fried chicken'] }),
+    ],
+  }),
+  ...dictionaryFiles('th', {
+    glosses: [
+      glossLine('ส้มตำ|sôm-dtam', { noun: ['som tam.'] }),
+      glossLine('กบ|dtuua|ตัว|gòp', { noun: ['(classifier ตัว) frog.'] }),
+    ],
+  }),
+  ...dictionaryFiles('zh', {
+    glosses: [glossLine('餃子', { noun: ['dumpling'] }), glossLine('饺子')],
+  }),
+};
