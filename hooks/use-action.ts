@@ -14,6 +14,7 @@ type Options<Input, Result> = {
 export type Action<Input, Result> = {
   run(input: Input): void;
   isRunning: boolean;
+  hasFailed: boolean;
   /** The server is loading a model, and the action is being tried again. */
   isWaitingForEngine: boolean;
   result: Result | undefined;
@@ -48,6 +49,7 @@ export function useAction<Input = void, Result = void>(
   return {
     run,
     isRunning: mutation.isPending,
+    hasFailed: mutation.isError,
     isWaitingForEngine: mutation.isPending && failedWith(mutation.failureReason, 'engine_loading'),
     result: mutation.data,
     reset: mutation.reset,

@@ -1,5 +1,31 @@
-import { Screen, TitleBar } from '@/components/ui';
+import { PracticeScreen } from '@/components/pro/practice-screen';
+import { Button, EmptyState, Loaded } from '@/components/ui';
+import { usePhrases } from '@/hooks/pronunciation/use-phrases';
+import { useLanguageSupport } from '@/hooks/use-language-support';
+import { useProfile } from '@/hooks/use-profile';
+import { useText } from '@/hooks/use-text';
+
+import { PhraseDrill } from './phrase-drill';
 
 export function PronunciationScreen() {
-  return <Screen header={<TitleBar title="Pronunciation" exit="back" />}>{null}</Screen>;
+  const { pronunciation: text, languages } = useText();
+  const { targetLang } = useProfile();
+  const { current, next } = usePhrases();
+  const isHeard = useLanguageSupport(targetLang).voiceInput;
+
+  return (
+    <PracticeScreen
+      title={text.title}
+      needsPro
+      footer={isHeard && <Button tone="plain" label={text.next} onPress={next} />}
+    >
+      {isHeard ? (
+        <Loaded query={current}>
+          {(phrase) => <PhraseDrill key={phrase.text} phrase={phrase} lang={targetLang} />}
+        </Loaded>
+      ) : (
+        <EmptyState title={text.unheardLanguage(languages[targetLang])} />
+      )}
+    </PracticeScreen>
+  );
 }

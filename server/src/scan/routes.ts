@@ -1,6 +1,14 @@
-import type { Dependencies } from '../dependencies';
-import type { Route } from '../http/route';
+import { scanContract } from '@wordwren/core';
 
-export function scanRoutes(_dependencies: Dependencies): Route[] {
-  return [];
+import type { Dependencies } from '../dependencies';
+import { route, type Route } from '../http/route';
+
+const SCANS_PER_MINUTE = 30;
+
+export function scanRoutes({ textReader }: Dependencies): Route[] {
+  return [
+    route(scanContract, ({ bytes, input, signal }) => textReader.read(bytes, input.lang, signal), {
+      perMinute: SCANS_PER_MINUTE,
+    }),
+  ];
 }

@@ -7,8 +7,12 @@ import { createDevice } from '../../support/test-device';
 import { button, openTab } from './fixtures';
 
 /** Makes an account whose decks hold English fronts with Spanish backs, as `{ Travel: { dog: 'perro' } }`. */
-export async function signUpWithDecks(server, decks: Record<string, Record<string, string>>) {
-  const account = await server.signUp();
+export async function signUpWithDecks(
+  server,
+  decks: Record<string, Record<string, string>>,
+  user = {},
+) {
+  const account = await server.signUp(user);
   const device = await createDevice(server, account);
   for (const [name, cards] of Object.entries(decks)) {
     const deck = await createDeck(device.db, name);

@@ -1,0 +1,52 @@
+import { PASSING_SCORE, type Language } from '@wordwren/core';
+
+import { MicrophoneDenied } from '@/components/audio/microphone-denied';
+import { RecordingBar } from '@/components/audio/recording-bar';
+import { AppText, Button, Panel } from '@/components/ui';
+import { useAttempt } from '@/hooks/pronunciation/use-attempt';
+import type { SourcedPhrase } from '@/hooks/pronunciation/use-phrases';
+import { useText } from '@/hooks/use-text';
+
+import { AttemptResult } from './attempt-result';
+import { PhrasePanel } from './phrase-panel';
+
+type Props = { phrase: SourcedPhrase; lang: Language };
+
+export function PhraseDrill({ phrase, lang }: Props) {
+  const { pronunciation: text, failures } = useText();
+  const { recorder, scoring } = useAttempt(phrase.text, lang);
+  const attempt = scoring.result;
+
+  function microphone() {
+    if (recorder.isDenied) return <MicrophoneDenied />;
+    if (recorder.isRecording) {
+      return (
+        <Panel>
+          <RecordingBar recorder={recorder} />
+        </Panel>
+      );
+    }
+    return (
+      <Button
+        icon="mic"
+        label={attempt ? text.recordAgain : text.record}
+        busy={scoring.isRunning}
+        onPress={recorder.start}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PhrasePanel phrase={phrase} lang={lang} mismatches={attempt?.mismatches ?? []} />
+      {microphone()}
+      {attempt ? (
+        <AttemptResult attempt={attempt} lang={lang} />
+      ) : (
+        <AppText variant="caption" colour="muted" centred>
+          {scoring.isWaitingForEngine ? failures.engine_loading : text.advice(PASSING_SCORE)}
+        </AppText>
+      )}
+    </>
+  );
+}

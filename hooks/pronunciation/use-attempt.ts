@@ -1,0 +1,28 @@
+import { pronunciationContract, type Attempt, type Language } from '@wordwren/core';
+import { randomUUID } from 'expo-crypto';
+
+import { useRecorder, type Recorder } from '@/hooks/audio/use-recorder';
+import { usePracticeAction } from '@/hooks/pro/use-practice-action';
+import { useRefreshProgress } from '@/hooks/progress/use-refresh-progress';
+import type { Action } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-services';
+
+const TIMEOUT_MS = 60_000;
+
+/** The id stays with the recording, so that a retry is paid once. */
+type Take = { id: string; bytes: Uint8Array };
+
+export function useAttempt(
+  phrase: string,
+  lang: Language,
+): { recorder: Recorder; scoring: Action<Take, Attempt> } {
+  const { api } = useServices();
+  const scoring = usePracticeAction(
+    ({ id, bytes }: Take) =>
+      api.call(pronunciationContract, { id, lang, phrase }, { bytes, timeoutMs: TIMEOUT_MS }),
+    {
+      onSuccess: useRefreshProgress(),
+    },
+  );
+  return { scoring, recorder: useRecorder((bytes) => scoring.run({ id: randomUUID(), bytes })) };
+}
