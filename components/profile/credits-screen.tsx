@@ -1,4 +1,4 @@
-import { DICTIONARY_CREDITS } from '@wordwren/core';
+import { DICTIONARY_CREDITS, VOICE_CREDITS } from '@wordwren/core';
 
 import { AppText, Notice, Screen, TitleBar } from '@/components/ui';
 import { ENGINE_CREDITS } from '@/constants/engine-credits';
@@ -8,7 +8,7 @@ import { CreditPanel } from './credit-panel';
 import { Section } from './section';
 
 export function CreditsScreen() {
-  const { credits: text, profile } = useText();
+  const { credits: text, languages, profile } = useText();
   return (
     <Screen header={<TitleBar title={profile.credits} exit="back" />}>
       <AppText colour="muted">{text.thanks}</AppText>
@@ -21,6 +21,15 @@ export function CreditsScreen() {
       <Section title={text.engines}>
         {ENGINE_CREDITS.map((credit) => (
           <CreditPanel key={credit.name} purpose={text.purposes[credit.job]} {...credit} />
+        ))}
+      </Section>
+      <Section title={text.purposes.speaking}>
+        {VOICE_CREDITS.map(({ lang, ...credit }) => (
+          <CreditPanel
+            key={lang ?? credit.name}
+            purpose={lang ? languages[lang] : text.purposes.baseVoice}
+            {...credit}
+          />
         ))}
       </Section>
     </Screen>

@@ -13,6 +13,7 @@ export const credits = {
     recognising: 'Speech recognition',
     speaking: 'Natural voices',
     speakingMore: 'Basic voices',
+    baseVoice: 'The base of many of these voices',
     scanning: 'Camera scan',
   },
 };

@@ -15,6 +15,7 @@ export const credits: Catalogue['credits'] = {
     recognising: 'Reconocimiento de voz',
     speaking: 'Voces naturales',
     speakingMore: 'Voces básicas',
+    baseVoice: 'La base de muchas de estas voces',
     scanning: 'Escaneo con la cámara',
   },
 };

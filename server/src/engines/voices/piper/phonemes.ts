@@ -1,5 +1,5 @@
 import { toIpa } from '../espeak/espeak';
-import { PHONEME_REPAIRS } from './phoneme-repairs';
+import { repairPhonemes } from './phoneme-repairs';
 import type { VoiceConfig } from './voice-config';
 
 const START = '^';
@@ -7,21 +7,16 @@ const GAP = '_';
 const END = '$';
 
 const CLAUSE_BREAK = /(?<=[,;:،؛]["\p{Pi}\p{Pf}\p{Pe}]?)\s+/u;
-const CLOSING_MARK = /([.,;:!?،؛؟۔।])[\p{P}\s]*$/u;
-const LANGUAGE_SWITCH = /\([^)]+\)/g;
+const CLOSING_MARK = /([.,;:!?،؛؟])[\p{P}\s]*$/u;
 /** The voices know only Latin punctuation. */
-const LATIN_MARKS: Record<string, string> = { '،': ',', '؛': ';', '؟': '?', '۔': '.', '।': '.' };
+const LATIN_MARKS: Record<string, string> = { '،': ',', '؛': ';', '؟': '?' };
 
 type Phonetics = Pick<VoiceConfig, 'espeak' | 'phoneme_id_map' | 'vowel_clusters'>;
 
 /** eSpeak drops a clause's closing mark, from which a voice takes its tune and pause. */
 function phonemiseClause(clause: string, voice: string): string {
-  const repaired = (PHONEME_REPAIRS[voice] ?? []).reduce(
-    (ipa, [pattern, replacement]) => ipa.replace(pattern, replacement),
-    toIpa(clause, voice).normalize('NFD'),
-  );
   const mark = CLOSING_MARK.exec(clause)?.[1] ?? '';
-  return repaired.replace(LANGUAGE_SWITCH, '').replaceAll('_', '') + (LATIN_MARKS[mark] ?? mark);
+  return repairPhonemes(toIpa(clause, voice), voice) + (LATIN_MARKS[mark] ?? mark);
 }
 
 /** Each code point is a symbol, except in the vowel clusters that the voice learnt as one. */

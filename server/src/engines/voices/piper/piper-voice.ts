@@ -7,6 +7,7 @@ import { ApiError } from '../../../http/api-error';
 import type { Infrastructure } from '../../../infrastructure';
 import { requireFolder, type ModelStore } from '../../models/model-store';
 import { createProcessPool } from '../../process-pool';
+import { respell } from '../espeak/respell';
 import type { Voice } from '../voice';
 import type speakInWorker from './piper-worker';
 
@@ -44,7 +45,8 @@ export function createPiperVoice(
     name: 'piper',
     speaks: (lang) => lang in models.catalogue.voices,
     async speak({ text, lang, background = false, signal }) {
-      const job = { text, lang, background, modelFile: requireModelFile(lang) };
+      const modelFile = requireModelFile(lang);
+      const job = { text: await respell(text, lang), lang, background, modelFile };
       try {
         return await (background ? prefetches : listeners).run(job, { signal, model: lang });
       } catch (error) {
