@@ -1,8 +1,9 @@
 import { languageSchema, type Language } from '@wordwren/core';
-import { APIError, OpenAI } from 'openai';
+import { APIError } from 'openai';
 
 import { ApiError } from '../../http/api-error';
 import type { Settings } from '../../settings';
+import { connectByAddress } from '../openai-client';
 import type { SpeechRequest, Voice } from './voice';
 import { isWav } from './wav';
 
@@ -26,18 +27,10 @@ function describeFailure(cause: unknown): string {
 
 /** Its API takes no language, so it speaks only those that the settings give a voice. */
 export function createVoiceServer(settings: Settings, timeoutMs = TIMEOUT_MS): Voice | null {
-  // Without an address the client would call OpenAI.
   if (!settings.VOICE_SERVER_URL) return null;
   const voices = new Map(settings.VOICE_SERVER_VOICES?.map(parseVoice));
   const model = settings.VOICE_SERVER_MODEL ?? DEFAULT_MODEL;
-  const client = new OpenAI({
-    baseURL: settings.VOICE_SERVER_URL.replace(/(\/v1)?\/*$/, '/v1'),
-    apiKey: settings.VOICE_SERVER_KEY ?? 'none',
-    organization: null,
-    project: null,
-    logLevel: 'off',
-    maxRetries: 0,
-  });
+  const client = connectByAddress(settings.VOICE_SERVER_URL, settings.VOICE_SERVER_KEY);
 
   async function fetchAudio({ text, lang, signal }: SpeechRequest): Promise<Buffer> {
     const deadline = AbortSignal.timeout(timeoutMs);
