@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { PlayButton } from '@/components/audio/play-button';
 import { TappableText } from '@/components/lookup/tappable-text';
-import { AppText, Column, Eyebrow, Icon, Panel, Pill, ProgressRing, Row } from '@/components/ui';
+import { PracticeScore } from '@/components/pro/practice-score';
+import { AppText, Column, Eyebrow, Icon, Panel, Row } from '@/components/ui';
 import { useText } from '@/hooks/use-text';
 
 const VERDICTS = {
@@ -15,9 +16,15 @@ type Props = { set: ListeningSet; marks: ListeningMarks };
 
 export function ListeningResult({ set, marks }: Props) {
   const { listening } = useText();
+  const total = set.questions.length;
   return (
     <>
-      <Score set={set} marks={marks} />
+      <PracticeScore
+        score={marks.score}
+        outOf={total}
+        label={listening.score(marks.score, total)}
+        xp={marks.xp}
+      />
       <Panel fill="wash">
         <Row>
           <Column grow>
@@ -36,25 +43,6 @@ export function ListeningResult({ set, marks }: Props) {
       <Eyebrow>{listening.answers}</Eyebrow>
       <MarkedQuestions set={set} marks={marks} />
     </>
-  );
-}
-
-function Score({ set, marks: { score, xp } }: Props) {
-  const { listening } = useText();
-  const total = set.questions.length;
-  const summary = listening.score(score, total);
-  return (
-    <Row gap="lg">
-      <ProgressRing fraction={score / total} label={summary} size={84} colour="success">
-        <AppText variant="title">{score}</AppText>
-      </ProgressRing>
-      <Column grow gap="xs">
-        <AppText variant="title">{summary}</AppText>
-        <Row>
-          <Pill label={`+${xp} XP`} fill="reward" colour="onReward" />
-        </Row>
-      </Column>
-    </Row>
   );
 }
 
