@@ -115,3 +115,36 @@ test('a word is tapped in a script without spaces, and a guest signs in to save 
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
   await expect(wordSheet(page)).toBeHidden();
 });
+
+test('a long entry unfolds, and a sense that is linked through English says so', async ({
+  page,
+  server,
+}) => {
+  const empty = { synonyms: [], examples: [] };
+  const linked = (viaEnglish, ...texts) => ({
+    ...empty,
+    gloss: '',
+    viaEnglish,
+    translations: texts.map((text) => ({ text })),
+  });
+  const senses = [
+    linked('appointment', 'зустріч'),
+    linked('date', 'дата'),
+    linked('hearing', 'слухання'),
+    linked('deadline', 'термін', 'строк'),
+  ];
+  const entry = { ...empty, word: 'Termin', lang: 'de', partOfSpeech: 'noun', senses };
+  await page.route('**/lexical?*', (route) =>
+    route.fulfill({ json: { entries: [{ ...entry, origin: 'dictionary' }] } }),
+  );
+  await openApp(page, server.url, { profile: { nativeLang: 'de', targetLang: 'uk' } });
+  await translate(page, 'Termin');
+
+  await button(page, '1 more meaning').click();
+  await sense(page, 'deadline').click();
+  await button(page, 'Use “строк”').click();
+
+  await expect(resultText(page)).toHaveText('строк');
+  await expect(resultPanel(page)).toContainText('via English “deadline”');
+  await expectAccessible(page);
+});
