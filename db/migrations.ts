@@ -67,6 +67,7 @@ const FIRST_SCHEMA = `
     sourceText TEXT NOT NULL,
     translatedText TEXT NOT NULL,
     inputMode TEXT NOT NULL,
+    warning TEXT,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     stamp INTEGER NOT NULL,

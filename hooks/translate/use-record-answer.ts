@@ -20,7 +20,10 @@ export function useRecordAnswer({ query, translation }: Answer, choice: Choice |
     useTranslateStore.setState({ lastAnswered: query });
     // What an engine makes of a word in the wrong language is nothing to look back on.
     if (translation?.suggestedSourceLang) return;
-    recordTranslation(db, { ...pair, sourceText, translatedText, inputMode }).catch(failure.report);
+    const warning = (!chosenText && translation?.warnings[0]) || null;
+    recordTranslation(db, { ...pair, sourceText, translatedText, inputMode, warning }).catch(
+      failure.report,
+    );
   });
 
   useEffect(() => {

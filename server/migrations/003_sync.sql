@@ -100,6 +100,7 @@ CREATE TABLE history_entries (
   source_text text,
   translated_text text,
   input_mode text NOT NULL,
+  warning text,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   stamp bigint NOT NULL,

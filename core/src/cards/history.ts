@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { languageSchema } from '../languages';
 import { MAX_TEXT_LENGTH, userText } from '../text';
+import { warningSchema } from '../translation';
 import { idSchema, MAX_TRANSLATION_LENGTH, momentSchema, stampSchema } from './fields';
 import { searchForm } from './text-keys';
 
@@ -13,6 +14,8 @@ export const historyDraftSchema = z.object({
   sourceText: userText(MAX_TEXT_LENGTH),
   translatedText: userText(MAX_TRANSLATION_LENGTH),
   inputMode: z.enum(['text', 'voice', 'camera']),
+  /** The translation's first warning, which must also be accepted to save it from History. */
+  warning: warningSchema.nullable().default(null),
 });
 export type HistoryDraft = z.infer<typeof historyDraftSchema>;
 export type InputMode = HistoryDraft['inputMode'];

@@ -8,6 +8,15 @@ import { MAX_TEXT_LENGTH, userText } from '../text';
 export const MAX_RECORDING_SECONDS = 30;
 export const MAX_RECORDING_BYTES = 6 * 1024 * 1024;
 
+export const warningSchema = z.enum([
+  'numbers-changed',
+  'repetition',
+  'untranslated',
+  'characters-lost',
+  'stand-in',
+]);
+export type TranslationWarning = z.infer<typeof warningSchema>;
+
 export const translationSchema = z.object({
   translatedText: z.string(),
   origin: z.enum([
@@ -18,9 +27,7 @@ export const translationSchema = z.object({
     'stand-in',
     'unchanged',
   ]),
-  warnings: z.array(
-    z.enum(['numbers-changed', 'repetition', 'untranslated', 'characters-lost', 'stand-in']),
-  ),
+  warnings: z.array(warningSchema),
   reading: z.string().optional(),
   gender: genderSchema.optional(),
   sourceReading: z.string().optional(),
@@ -36,7 +43,6 @@ export const translationSchema = z.object({
   suggestedSourceLang: languageSchema.optional(),
 });
 export type Translation = z.infer<typeof translationSchema>;
-export type TranslationWarning = Translation['warnings'][number];
 
 const translationQuerySchema = z.object({
   text: userText(MAX_TEXT_LENGTH),
