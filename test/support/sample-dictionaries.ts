@@ -50,6 +50,7 @@ export const SAMPLE_DICTIONARIES = {
     glosses: [
       glossLine('Termin', { noun: ['deadline'] }),
       glossLine('Frist', { noun: ['deadline'] }),
+      glossLine('Imker', { noun: ['beekeeper (of either sex)', 'apiarist'] }),
       glossLine('Kröte', { noun: ['toad'] }),
       glossLine('Weg', { noun: ['path'] }),
       glossLine('weg', { adv: ['away'] }),

@@ -21,14 +21,14 @@ export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 export const spanSchema = z.tuple([z.int(), z.int()]);
 export type Span = z.infer<typeof spanSchema>;
 
-export const termSchema = z.object({
+const termSchema = z.object({
   text: z.string(),
   gender: genderSchema.optional(),
   reading: z.string().optional(),
 });
 export type Term = z.infer<typeof termSchema>;
 
-export const exampleSchema = z.object({
+const exampleSchema = z.object({
   /** In the language of the word that was looked up. */
   source: z.string(),
   target: z.string(),
@@ -39,7 +39,7 @@ export const exampleSchema = z.object({
 });
 export type Example = z.infer<typeof exampleSchema>;
 
-export const senseSchema = z.object({
+const senseSchema = z.object({
   /** A short definition in English; empty where the sources give none. */
   gloss: z.string(),
   /** The everyday one first. */
@@ -53,7 +53,7 @@ export const senseSchema = z.object({
 export type Sense = z.infer<typeof senseSchema>;
 
 /** One headword as one part of speech. */
-export const entrySchema = z.object({
+const entrySchema = z.object({
   word: z.string(),
   lang: languageSchema,
   partOfSpeech: z.enum(PARTS_OF_SPEECH),
@@ -82,7 +82,7 @@ export const lexicalContract = {
   reply: z.object({ entries: z.array(entrySchema) }),
 } satisfies Contract;
 
-export const wordOfDaySchema = z.object({
+const wordOfDaySchema = z.object({
   date: localDateSchema,
   lang: languageSchema,
   word: z.string(),

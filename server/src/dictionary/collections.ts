@@ -12,8 +12,12 @@ export function groupBy<Key, Item>(items: Item[], keyOf: (item: Item) => Key): M
 
 /** The first item of each key. */
 export function uniqueBy<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
-  const seen = new Set();
-  return items.filter((item) => seen.size < seen.add(keyOf(item)).size);
+  const firsts = new Map<unknown, Item>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!firsts.has(key)) firsts.set(key, item);
+  }
+  return [...firsts.values()];
 }
 
 export function unique<Item>(items: Item[]): Item[] {

@@ -37,7 +37,8 @@ describe('an imported word', () => {
   it.each([
     ['truck', 'en-es', 'camión'],
     ['gallo', 'es-en', 'rooster'],
-  ])('answers %s with no slang or coarse word', async (word, pair, translatedText) => {
+    ['Imker', 'de-en', 'beekeeper'],
+  ])('holds back only slang and coarse answers: %s', async (word, pair, translatedText) => {
     expect(await answer(word, pair)).toMatchObject({ translatedText });
   });
 

@@ -4,6 +4,7 @@ import type { ModelServer } from '../engines/model-server/model-server';
 import type { Infrastructure } from '../infrastructure';
 import type { FoundEntry, LookUp } from './found-entry';
 import { fullEntries, isImportedWord } from './full/full-entries';
+import { withExamples } from './full/with-examples';
 import { createEntryGenerator } from './generated-entries';
 import { createBackgroundImport } from './import/background-import';
 import { mergeEntries } from './merge-entries';
@@ -14,7 +15,7 @@ import { exactKey } from './word-keys';
 /** No headword or set phrase is longer. */
 export const MAX_PHRASE_LENGTH = 100;
 
-export type DictionaryAnswer = Omit<Translation, 'warnings' | 'words' | 'suggestedSourceLang'>;
+type DictionaryAnswer = Omit<Translation, 'warnings' | 'words' | 'suggestedSourceLang'>;
 
 export type Dictionary = {
   /** The everyday translation of a word or set phrase: the first of its first entry. */
@@ -41,9 +42,9 @@ function answerOf([entry]: FoundEntry[]): DictionaryAnswer | null {
 }
 
 /** Nothing outranks a starter word that is spelt as typed, so it needs no database. */
-function starterAnswer(lookUp: LookUp): DictionaryAnswer | null {
-  const typed = exactKey(lookUp.word, lookUp.lang);
-  return answerOf(starterEntries(lookUp).filter(({ foundAs }) => foundAs === typed));
+function starterAnswer(starter: FoundEntry[], { word, lang }: LookUp): DictionaryAnswer | null {
+  const typed = exactKey(word, lang);
+  return answerOf(starter.filter(({ foundAs }) => foundAs === typed));
 }
 
 export function createDictionary(
@@ -54,14 +55,15 @@ export function createDictionary(
   const importIfMissing = createBackgroundImport(infrastructure);
   const generate = modelServer && createEntryGenerator(modelServer);
 
-  const findListed = async (lookUp: LookUp) =>
-    mergeEntries(starterEntries(lookUp), await fullEntries(db, lookUp), lookUp);
-
   return {
     async translate({ text: word, sourceLang: lang, targetLang }) {
       [lang, targetLang].forEach(importIfMissing);
       const lookUp = { word, lang, targetLang };
-      return starterAnswer(lookUp) ?? answerOf(await findListed(lookUp));
+      const starter = starterEntries(lookUp);
+      return (
+        starterAnswer(starter, lookUp) ??
+        answerOf(mergeEntries(starter, await fullEntries(db, lookUp), lookUp))
+      );
     },
 
     async knows(word, lang) {
@@ -73,7 +75,8 @@ export function createDictionary(
       const { word, lang, targetLang } = lookUp;
       [lang, targetLang].forEach(importIfMissing);
       if (lang === targetLang || word.length > MAX_PHRASE_LENGTH) return [];
-      const listed = await findListed(lookUp);
+      const full = await withExamples(db, await fullEntries(db, lookUp), lookUp);
+      const listed = mergeEntries(starterEntries(lookUp), full, lookUp);
       const found = listed.length === 0 && generate ? await generate(lookUp, signal) : listed;
       return Promise.all(found.map((entry) => presentEntry(entry, targetLang)));
     },

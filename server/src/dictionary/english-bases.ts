@@ -1,6 +1,6 @@
 import lemmatize from 'wink-lemmatizer';
 
-export type EnglishBase = { base: string; partOfSpeech: keyof typeof lemmatize };
+type EnglishBase = { base: string; partOfSpeech: keyof typeof lemmatize };
 
 /** The lemmatiser reads "hoped" as "hop", which would have doubled its consonant. */
 function verbBase(word: string): string {

@@ -8,6 +8,19 @@ import { isGrim } from './sources/decency';
 
 const { log, log1p, max, min, sqrt } = Math;
 
+/** Puts the two directions on one scale. */
+const STARTING_SCORES: Scores = { fromEnglish: 1, intoEnglish: 1.5 };
+/** Below this a translation is a curiosity, and shows only if the best is little better. */
+const SOUND_SCORE = 3;
+const CLOSE_GAP = 1.5;
+/** How far a translation may trail its sense's first before it counts only as a synonym. */
+const ALTERNATIVE_GAP = 3;
+/** A step on from English costs nothing if it is the best one and scores this. */
+const CERTAIN_SCORE = 7;
+const SHARED_SENSE_BONUS = 2;
+const BASE_HANDICAP = 5;
+const CASE_HANDICAP = 5;
+
 /** How likely a pair is to be the everyday answer, on a log scale, for each direction. */
 export type Scores = { fromEnglish: number; intoEnglish: number };
 
@@ -19,7 +32,7 @@ const samePart = ({ english, partOfSpeech }: Pair) =>
   english.pairs.filter((other) => other.partOfSpeech === partOfSpeech);
 
 // prettier-ignore
-export const SIGNALS: Record<string, Signal> = {
+const SIGNALS = Object.values<Signal>({
   // What the sentences show.
   meetRegularly: [1.4, 0.7, (pair) => sqrt(dice(pair, pair.meetings))],
   meetOften: [0.6, 0.7, ({ meetings }) => log1p(meetings)],
@@ -48,32 +61,22 @@ export const SIGNALS: Record<string, Signal> = {
 
   // What a learner should not meet first. These weights are chosen; those above are fitted.
   technical: [-0.4, -0.5, (pair) => isLabelled(pair, 'technical')],
-  marked: [-1, -0.5, (pair) => isLabelled(pair, 'marked')],
+  marked: [-1, -1, (pair) => isLabelled(pair, 'marked')],
   rare: [-1.5, -1.5, (pair) => isLabelled(pair, 'rare')],
   perfective: [-1.5, 0, ({ perfective = false }) => perfective],
   unconfirmed: [-1, 0, ({ listings, meetings }) => meetings === 0 && listings.every(({ borrowed }) => borrowed)],
+  missedByEnglish: [-0.3, 0, ({ meetings, english }) => meetings === 0 && log1p(english.occurrences)],
+  missedByWord: [0, -0.5, ({ meetings, word }) => meetings === 0 && log1p(word.occurrences)],
   inflectedEnglish: [-10, -1, ({ english }) => !english.hasEntry && !english.text.includes(' ') && englishBases(english.text).length > 0],
   name: [-1, -1, ({ partOfSpeech }) => partOfSpeech === 'name'],
   grim: [0, -2, ({ english }) => isGrim(english.text)],
   coarseWord: [-10, 0, coarsensEnglish],
   coarseEnglish: [0, -10, coarsensWord],
-  baseline: [1, 1.5, () => 1],
-};
-
-const SIGNAL_LIST = Object.values(SIGNALS);
-
-/** Below this a translation is a curiosity, and shows only if the best is little better. */
-const SOUND_SCORE = 3;
-const CLOSE_GAP = 1.5;
-/** How far a translation may trail its sense's first before it counts only as a synonym. */
-const ALTERNATIVE_GAP = 3;
-const SHARED_SENSE_BONUS = 2;
-const BASE_HANDICAP = 5;
-const CASE_HANDICAP = 5;
+});
 
 export function scorePair(pair: Pair): Scores {
-  const scores = { fromEnglish: 0, intoEnglish: 0 };
-  for (const [fromEnglish, intoEnglish, measure] of SIGNAL_LIST) {
+  const scores = { ...STARTING_SCORES };
+  for (const [fromEnglish, intoEnglish, measure] of SIGNALS) {
     const value = Number(measure(pair));
     scores.fromEnglish += fromEnglish * value;
     scores.intoEnglish += intoEnglish * value;
@@ -87,10 +90,8 @@ export function scoreThroughEnglish(
   sharesSense: boolean,
 ): number {
   const { first, second, bestSecond } = steps;
-  const shortfall = max(bestSecond.fromEnglish, 2 * SOUND_SCORE) - second.fromEnglish;
-  return (
-    first.intoEnglish - shortfall + (sharesSense ? SHARED_SENSE_BONUS : -SHARED_SENSE_BONUS) / 2
-  );
+  const shortfall = max(bestSecond.fromEnglish, CERTAIN_SCORE) - second.fromEnglish;
+  return first.intoEnglish - shortfall + (sharesSense ? SHARED_SENSE_BONUS : 0);
 }
 
 /** A word's own entry leads, unless it is a curiosity and the word is a form of a common one. */

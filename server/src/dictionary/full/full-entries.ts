@@ -2,16 +2,16 @@ import type { Language } from '@wordwren/core';
 
 import type { Queryable } from '../../database/pool';
 import { groupBy } from '../collections';
-import type { FoundEntry, Languages, LookUp, SentencePair } from '../found-entry';
+import type { FoundEntry, LookUp } from '../found-entry';
 import { caseHandicap, isWorthShowing, scoreAsBase } from '../ranking';
 import type { Base } from '../rule-bases';
 import { exactKey, looseKey } from '../word-keys';
 import { findCandidates, type Candidate } from './candidates';
 import { groupSenses, type RankedSense } from './group-senses';
 import { possibleBases } from './bases';
-import { findPairs, findSentences, isEnglishWord } from './queries';
+import { findPairs, isEnglishWord } from './queries';
 
-type RankedEntry = Omit<FoundEntry, 'senses'> & { senses: RankedSense[]; score: number };
+export type RankedEntry = Omit<FoundEntry, 'senses'> & { senses: RankedSense[]; score: number };
 
 /** How the typed text leads to the candidate's headword, if it does. */
 function wayTo({ head, partOfSpeech }: Candidate, bases: Base[], { word, lang }: LookUp) {
@@ -67,39 +67,8 @@ function likeliestFirst(entries: RankedEntry[], { word: typed, lang }: LookUp): 
   return entries.filter((entry) => !isOutclassed(entry)).sort((a, b) => rankOf(b) - rankOf(a));
 }
 
-async function withExamples(
-  db: Queryable,
-  entries: RankedEntry[],
-  { lang, targetLang }: Languages,
-): Promise<FoundEntry[]> {
-  const ids = entries.flatMap(({ senses }) => senses.flatMap(({ exampleIds }) => exampleIds));
-  const sources = await findSentences(db, lang, ids);
-  const targets = await findSentences(db, targetLang, ids);
-
-  const exampleOf = (id: number, word: string, translation = ''): SentencePair[] => {
-    const [source, target] = [sources.get(id), targets.get(id)];
-    const english = (source ?? target)?.english;
-    if (!english) return [];
-    return [
-      {
-        source: source?.text ?? english,
-        target: target?.text ?? english,
-        sourceForm: source?.forms[word],
-        targetForm: target?.forms[translation],
-      },
-    ];
-  };
-  return entries.map(({ score: _score, ...entry }) => ({
-    ...entry,
-    senses: entry.senses.map(({ exampleIds, ...sense }) => ({
-      ...sense,
-      examples: exampleIds.flatMap((id) => exampleOf(id, entry.word, sense.translations[0]?.text)),
-    })),
-  }));
-}
-
 /** The imported dictionary's entries, the likeliest first. */
-export async function fullEntries(db: Queryable, lookUp: LookUp): Promise<FoundEntry[]> {
+export async function fullEntries(db: Queryable, lookUp: LookUp): Promise<RankedEntry[]> {
   const bases = await possibleBases(db, lookUp.word, lookUp.lang);
   const candidates = await findCandidates(
     db,
@@ -110,7 +79,7 @@ export async function fullEntries(db: Queryable, lookUp: LookUp): Promise<FoundE
   const entries = [...groupBy(candidates, ({ head }) => head.text).values()].flatMap((ofHeadword) =>
     entriesOf(ofHeadword, bases, lookUp),
   );
-  return withExamples(db, likeliestFirst(entries, lookUp), lookUp);
+  return likeliestFirst(entries, lookUp);
 }
 
 export async function isImportedWord(

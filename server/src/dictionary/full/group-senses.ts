@@ -9,7 +9,8 @@ const MAX_TRANSLATIONS = 3;
 const MAX_SYNONYMS = 4;
 const LONG_GLOSS = 60;
 
-export type RankedSense = Omit<FoundSense, 'examples'> & { exampleIds: number[] };
+/** Its examples are not fetched yet. */
+export type RankedSense = FoundSense & { exampleIds: number[] };
 
 type Group = { first: Candidate; others: Candidate[] };
 
@@ -29,6 +30,7 @@ function senseOf({ first, others }: Group): RankedSense {
       .slice(alternatives.length, alternatives.length + MAX_SYNONYMS)
       .map(({ translation }) => translation.text),
     viaEnglish: first.viaEnglish,
+    examples: [],
     exampleIds: first.exampleIds.slice(0, MAX_EXAMPLES),
   };
 }

@@ -9,7 +9,7 @@ const BEFORE_VERB =
 const BEFORE_OTHER =
   /^(an?|the|my|your|his|our|their|its|no|some|any|much|many|every|of|in|on|at|for|with|from|very|too|good|new|big)$/;
 
-export type Role = 'verb' | 'other' | 'unclear';
+type Role = 'verb' | 'other' | 'unclear';
 export type EnglishUse = Use & { role: Role };
 
 /** Tells "I doubt" from "no doubt", which English spells alike and most languages do not. */

@@ -31,7 +31,7 @@ export type Listing = {
 };
 
 /** The English word's first place in the word's definitions. */
-export type Mention = { definition: Definition; sensePosition: number; termPosition: number };
+type Mention = { definition: Definition; sensePosition: number; termPosition: number };
 
 /** Two words that translate each other, with all the evidence for that. */
 export type Pair = Scores & {

@@ -5,6 +5,9 @@ import { isCoarse } from '../sources/decency';
 import type { Usage } from '../sources/usage';
 import type { Pair, Word } from './pair-table';
 
+/** As in "teacher (of either sex)". */
+const SEX_AS_GENDER = /(?<!(have|has|having|oral|anal) )\bsex(es)?\b/g;
+
 /** Whether either source puts that label on the pair's main sense. */
 export function isLabelled({ listings, mention }: Pair, usage: Usage): boolean {
   return listings[0]?.usage === usage || mention?.definition.usage === usage;
@@ -21,7 +24,8 @@ function hasCoarseSense(pair: Pair): boolean {
   const plainDefinition = mention?.definition.usage === 'plain' ? mention.definition : undefined;
   const senses = [listings[0]?.gloss ?? mention?.definition.text, plainDefinition?.text];
   return (
-    isLabelled(pair, 'coarse') || senses.every((sense) => sense === undefined || isCoarse(sense))
+    isLabelled(pair, 'coarse') ||
+    senses.every((sense) => sense === undefined || isCoarse(sense.replace(SEX_AS_GENDER, '')))
   );
 }
 
@@ -36,7 +40,10 @@ export function coarsensWord(pair: Pair): boolean {
   if (!hasCoarseSense(pair) && !isCoarse(english.text)) return false;
   const isUsualMeaning =
     meetings * 2 > word.occurrences || word.definitions[0]?.terms.every(isCoarse);
-  return !isUsualMeaning && !isCoarseWord(word);
+  const hasCommonerCleanMeaning = word.pairs.some(
+    (other) => other.meetings > meetings && !isCoarse(other.english.text),
+  );
+  return hasCommonerCleanMeaning || (!isUsualMeaning && !isCoarseWord(word));
 }
 
 /** Definitions give no gender, so it may have to come from another of the noun's translations. */

@@ -11,10 +11,12 @@ const NOTE = /\[[^\]]*\]|\([^)]*\)/g;
 const READING = /(?<= )\/(\S[^/]*)\//;
 /** Runs to the next comma that is outside a note or a reading. */
 const ITEM = new RegExp(`(?:${NOTE.source}|${READING.source}|[^,;،，、])+`, 'g');
+/** Written in place of a translation. */
+const REMARK = /\b(not used|not translated|no equivalent|usually|followed by|use the)\b/i;
 const NYNORSK = /\[Nynorsk\].*?(?=\[Bokmål\]|$)/g;
 
 export type EnglishSense = { english: string; partOfSpeech: PartOfSpeech; gloss: string };
-export type ListedTerm = Term & { usage: Usage; perfective: boolean; kana?: string };
+type ListedTerm = Term & { usage: Usage; perfective: boolean; kana?: string };
 
 /** A sense with its translations, or with the English word under which they are listed. */
 export type TranslatedSense = EnglishSense & { terms: ListedTerm[]; see?: string };
@@ -43,7 +45,9 @@ function parseTerm(item: string, lang: Language): ListedTerm {
 function parseTerms(list: string, partOfSpeech: PartOfSpeech, lang: Language): ListedTerm[] {
   const terms = (list.replace(NYNORSK, '').match(ITEM) ?? [])
     .map((item) => parseTerm(item, lang))
-    .filter(({ text, usage }) => isWordOf(lang, text) && usage !== 'other-variety');
+    .filter(
+      ({ text, usage }) => isWordOf(lang, text) && !REMARK.test(text) && usage !== 'other-variety',
+    );
   // Chinese lists a word twice: traditional, then simplified with its reading.
   const distinct = uniqueBy(terms, ({ text }) => text).map(
     (term) => terms.find(({ text, reading }) => text === term.text && reading) ?? term,

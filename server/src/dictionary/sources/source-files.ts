@@ -18,7 +18,7 @@ const SENTENCES_RELEASE = 'v2023-09-26';
 
 const FILE_NAMES = readDataTable('dictionary-sources.tsv');
 
-export type SourceFiles = {
+type SourceFiles = {
   translations: string[];
   glosses: string[];
   sentences: string[];

@@ -16,7 +16,7 @@ const GRAMMAR =
 
 // prettier-ignore
 const LABELS: [Usage, RegExp][] = [
-  ['coarse', /vulgar|offensive|derogatory|pejorative|slur|obscene|taboo|rude|crude|sex/i],
+  ['coarse', /vulgar|offensive|derogatory|pejorative|slur|obscene|taboo|\brude|\bcrude|^\(?sex\b/i],
   ['rare', /archaic|obsolete|dated|rare|uncommon|less common|historical|poetic|literary|classical|dialect|nonstandard|proscribed/i],
   ['marked', /colloq|formal|familiar|slang|regional|humorous|childish|euphemis|honorific|humble|diminutive|female|feminine|♀|\p{Lu}/u],
   ['technical', /\p{L}/u],

@@ -14,7 +14,7 @@ export type Concept = {
   exampleIds: string[];
 };
 
-export type StarterRow = { id: string; term: Term; synonyms: string[] };
+type StarterRow = { id: string; term: Term; synonyms: string[] };
 
 type StarterLanguage = { byId: Map<string, StarterRow>; byKey: Map<string, StarterRow[]> };
 

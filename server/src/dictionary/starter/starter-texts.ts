@@ -3,7 +3,7 @@ import type { Language, Level } from '@wordwren/core';
 import { CONCEPTS, starterRow } from './starter-files';
 
 /** `id` names the same text in every language. */
-export type StarterText = { id: string; level: Level; text: string; reading?: string };
+type StarterText = { id: string; level: Level; text: string; reading?: string };
 
 /** A language's traveller phrases or example sentences, in the same order for every language. */
 export function starterTexts(lang: Language, kind: 'phrase' | 'sentence'): StarterText[] {
