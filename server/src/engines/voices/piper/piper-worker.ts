@@ -10,7 +10,7 @@ import { readVoiceConfig, type VoiceConfig } from './voice-config';
 
 const MAX_THREADS = 2;
 const MAX_SENTENCE_LENGTH = 250;
-const SILENCE_SECONDS = 0.1;
+const SENTENCE_PAUSE_SECONDS = 0.2;
 const PEAK_AMPLITUDE = 29_000;
 /** Keeps near silence from being turned up into noise. */
 const QUIETEST_PEAK = 0.01;
@@ -25,6 +25,8 @@ async function loadVoice({ modelFile, background }: Job): Promise<LoadedVoice> {
   const config = await readVoiceConfig(modelFile);
   const session = await InferenceSession.create(modelFile, {
     intraOpNumThreads: background ? 1 : Math.min(MAX_THREADS, availableParallelism()),
+    // Idle threads would otherwise spin on cores that the other engines need.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
   if (background) setPriority(constants.priority.PRIORITY_LOW);
   return { config, session };
@@ -56,11 +58,12 @@ function toFullVolume(samples: Float32Array): Int16Array {
 export default async function speak(job: Job): Promise<Uint8Array> {
   voice ??= await loadVoice(job);
   const sampleRate = voice.config.audio.sample_rate;
-  const silence = new Int16Array(sampleRate * SILENCE_SECONDS);
+  const pause = new Int16Array(sampleRate * SENTENCE_PAUSE_SECONDS);
   const sentences = splitSentences(job.text, job.lang, MAX_SENTENCE_LENGTH);
   const stretches: Int16Array[] = [];
   for (const sentence of sentences.filter(hasSomethingToSay)) {
-    stretches.push(silence, await speakSentence(sentence, voice), silence);
+    if (stretches.length > 0) stretches.push(pause);
+    stretches.push(await speakSentence(sentence, voice));
   }
   return toWav(stretches, sampleRate);
 }
