@@ -3,6 +3,7 @@ import { createMailer, type Mailer } from './accounts/mailer';
 import { createDictionary, type Dictionary } from './dictionary/dictionary';
 import { createModelServer, type ModelServer } from './engines/model-server/model-server';
 import { createModelStore } from './engines/models/model-store';
+import { createAudioDecoder, type AudioDecoder } from './engines/recogniser/audio-decoder';
 import { createRecogniser, type Recogniser } from './engines/recogniser/recogniser';
 import { createTextReader, type TextReader } from './engines/text-reader/text-reader';
 import { createTranslator, type Translator } from './engines/translator/translator';
@@ -16,6 +17,7 @@ import { createProgressTracker, type ProgressTracker } from './progress/progress
 export type Dependencies = Infrastructure & {
   dictionary: Dictionary;
   translator: Translator;
+  audioDecoder: AudioDecoder;
   recogniser: Recogniser;
   speaker: Speaker;
   textReader: TextReader;
@@ -38,6 +40,7 @@ export async function createDependencies(infrastructure: Infrastructure): Promis
     ...infrastructure,
     dictionary: createDictionary(infrastructure, modelServer),
     translator: createTranslator(infrastructure, models, modelServer),
+    audioDecoder: createAudioDecoder(infrastructure),
     recogniser: createRecogniser(infrastructure, models),
     speaker: createSpeaker(infrastructure, models),
     textReader: createTextReader(infrastructure),

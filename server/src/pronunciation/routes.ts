@@ -9,7 +9,7 @@ import { inTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { starterRow } from '../dictionary/starter/starter-files';
 import { starterTexts } from '../dictionary/starter/starter-texts';
-import { createTranscriber } from '../engines/recogniser/transcriber';
+import { transcribe } from '../engines/recogniser/transcriber';
 import { ApiError } from '../http/api-error';
 import { route, type Route } from '../http/route';
 import { storeAttempt } from './attempts';
@@ -19,7 +19,6 @@ const ATTEMPTS_PER_MINUTE = 30;
 
 export function pronunciationRoutes(dependencies: Dependencies): Route[] {
   const { db, clock, progress } = dependencies;
-  const transcribe = createTranscriber(dependencies);
 
   return [
     route(phrasesContract, ({ input: { lang, meaningLang } }) => ({
@@ -37,7 +36,7 @@ export function pronunciationRoutes(dependencies: Dependencies): Route[] {
         if (!hasSomethingToSay(phrase))
           throw new ApiError('invalid_request', 'phrase: has no words');
         // The recogniser is not told the phrase, or it would hear it in anything.
-        const transcript = await transcribe(bytes, lang, signal);
+        const transcript = await transcribe(dependencies, { bytes, lang, signal });
         if (!transcript) throw new ApiError('no_speech', 'The recording has no speech in it.');
         const marks = await markAttempt(phrase, transcript, lang);
 

@@ -1,11 +1,8 @@
 import type { LanguagePair } from '@wordwren/core';
 
-import type { Dictionary } from '../dictionary/dictionary';
+import { MAX_PHRASE_LENGTH, type Dictionary } from '../dictionary/dictionary';
 import { capitaliseLike } from '../words/capitals';
 import type { SentenceAnswers } from './sentence-answer';
-
-/** No headword or set phrase is longer. */
-export const MAX_PHRASE_LENGTH = 100;
 
 function endingOf(text: string): 'question' | 'statement' | 'none' {
   // Greek asks with a semicolon.

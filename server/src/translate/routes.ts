@@ -6,7 +6,7 @@ import {
 } from '@wordwren/core';
 
 import type { Dependencies } from '../dependencies';
-import { createTranscriber } from '../engines/recogniser/transcriber';
+import { transcribe } from '../engines/recogniser/transcriber';
 import { route, type Route } from '../http/route';
 import { createMachineSentences } from './machine-sentences';
 import { translateText } from './translate-text';
@@ -18,7 +18,6 @@ const RECORDINGS_PER_MINUTE = 120;
 export function translateRoutes(dependencies: Dependencies): Route[] {
   const { dictionary, translator, speaker, recogniser, textReader } = dependencies;
   const sources = { dictionary, machineSentences: createMachineSentences(translator) };
-  const transcribe = createTranscriber(dependencies);
 
   return [
     route(languagesContract, () => ({
@@ -34,7 +33,9 @@ export function translateRoutes(dependencies: Dependencies): Route[] {
     }),
     route(
       transcribeContract,
-      async ({ bytes, input, signal }) => ({ text: await transcribe(bytes, input.lang, signal) }),
+      async ({ bytes, input, signal }) => ({
+        text: await transcribe(dependencies, { ...input, bytes, signal }),
+      }),
       { perMinute: RECORDINGS_PER_MINUTE },
     ),
   ];

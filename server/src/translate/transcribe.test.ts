@@ -88,3 +88,14 @@ test('too many bytes and an unknown language are refused', async () => {
   expect((await transcribe(Buffer.alloc(MAX_RECORDING_BYTES + 1))).error.code).toBe('too_large');
   expect((await transcribe(await recordingOf(speech), 'xx')).error.code).toBe('invalid_request');
 });
+
+test.each([
+  ['zh', '謝謝，車站在哪裡？', '谢谢，车站在哪里？'],
+  ['zh', '他很著名。', '他很著名。'],
+  ['sr', 'Ljubav, džep i Đorđe. Хвала!', 'Љубав, џеп и Ђорђе. Хвала!'],
+  ['hr', 'Ljubav', 'Ljubav'],
+  ['ja', '電車', '電車'],
+])('in %s, "%s" is written "%s"', async (lang, heard, text) => {
+  recognise.mockResolvedValue(heard);
+  expect(await transcribe(await recordingOf(speech), lang)).toEqual({ text });
+});

@@ -1,10 +1,10 @@
 import type { Translation, TranslationQuery } from '@wordwren/core';
 
+import { MAX_PHRASE_LENGTH } from '../dictionary/dictionary';
 import { languageName } from '../engines/model-server/prompt';
 import { ApiError } from '../http/api-error';
 import { readingOf } from '../words/reading';
 import { hasLetters, splitWords } from '../words/split-words';
-import { MAX_PHRASE_LENGTH } from './dictionary-sentences';
 import { translatePassage, type Sources } from './translate-passage';
 import { isWrongDirection } from './wrong-direction';
 

@@ -1,7 +1,6 @@
 import { scriptOf, type Language, type Script, type TranslationQuery } from '@wordwren/core';
 
-import type { Dictionary } from '../dictionary/dictionary';
-import { MAX_PHRASE_LENGTH } from './dictionary-sentences';
+import { MAX_PHRASE_LENGTH, type Dictionary } from '../dictionary/dictionary';
 
 /** Unicode has the other scripts under their own codes. */
 const UNICODE_SCRIPTS: Partial<Record<Script, string[]>> = {

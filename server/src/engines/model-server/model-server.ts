@@ -1,9 +1,10 @@
-import { APIConnectionError, APIError, OpenAI } from 'openai';
+import { APIConnectionError, APIError } from 'openai';
 import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
 import type { z } from 'zod';
 
 import { ApiError } from '../../http/api-error';
 import type { Infrastructure } from '../../infrastructure';
+import { connectByAddress } from '../openai-client';
 import { renderPrompt } from './prompt';
 import { parseReply, toReplySchema } from './reply';
 
@@ -81,17 +82,8 @@ function toApiError(cause: unknown): ApiError {
 export function createModelServer({
   settings,
 }: Pick<Infrastructure, 'settings'>): ModelServer | null {
-  // Without an address, the client would call OpenAI's own service.
   if (!settings.MODEL_SERVER_URL) return null;
-  const client = new OpenAI({
-    baseURL: settings.MODEL_SERVER_URL.replace(/(\/v1)?\/*$/, '/v1'),
-    // Left unset, these three are read from the OPENAI_ variables and sent along.
-    apiKey: settings.MODEL_SERVER_KEY ?? 'none',
-    organization: null,
-    project: null,
-    maxRetries: 0,
-    logLevel: 'off',
-  });
+  const client = connectByAddress(settings.MODEL_SERVER_URL, settings.MODEL_SERVER_KEY);
   let openRequests = 0;
 
   async function complete(request: ModelRequest<unknown>) {
