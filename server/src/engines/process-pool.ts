@@ -42,7 +42,7 @@ export type ProcessPool<J extends Job> = {
 
 type Lane = { child: Tinypool; queue: PQueue };
 
-function openLane({ log }: Host, name: string): Lane {
+function openChild({ log }: Host, name: string): Tinypool {
   const child = new Tinypool({
     // Stopping a worker thread in the middle of native code would abort the whole server.
     runtime: 'child_process',
@@ -51,20 +51,32 @@ function openLane({ log }: Host, name: string): Lane {
     maxThreads: 1,
     idleTimeout: IDLE_PROCESS_LIFE_MS,
     execArgv: ['--import', TYPESCRIPT_LOADER],
+    // A new process loads this file. Each job names its own.
+    filename: new URL('./end-with-server.ts', import.meta.url).href,
     env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
   });
   child.on('error', (error) => log.warn({ error, engine: name }, 'An idle engine stopped'));
-  return { child, queue: new PQueue({ concurrency: 1 }) };
+  return child;
 }
 
-async function runNow({ child }: Lane, input: unknown, options: PoolOptions): Promise<unknown> {
+async function runNow(
+  host: Host,
+  lane: Lane,
+  input: unknown,
+  options: PoolOptions,
+): Promise<unknown> {
   const { name, worker, timeoutMs } = options;
+  const { child } = lane;
   const deadline = AbortSignal.timeout(timeoutMs);
   try {
     return await child.run(input, { filename: worker.href, signal: deadline });
   } catch (cause) {
-    if (deadline.aborted)
+    if (deadline.aborted) {
+      // The abort alone spares a process that stalled while starting, before it took the job.
+      lane.child = openChild(host, name);
+      await child.destroy();
       throw new ApiError('engine_timeout', `The ${name} took too long. Try again.`);
+    }
     const refusal = errorReplySchema.shape.error.safeParse(cause).data;
     if (refusal) throw new ApiError(refusal.code, refusal.message);
     throw new ApiError('engine_failed', `The ${name} failed. Try again.`, { cause });
@@ -109,7 +121,10 @@ export function createProcessPool<J extends Job>(host: Host, options: PoolOption
 
   function laneFor(model: string): Lane {
     if (!lanes.has(model) && lanes.size >= maxProcesses) closeIdleLane();
-    const lane = lanes.get(model) ?? openLane(host, name);
+    const lane = lanes.get(model) ?? {
+      child: openChild(host, name),
+      queue: new PQueue({ concurrency: 1 }),
+    };
     lanes.delete(model);
     lanes.set(model, lane);
     return lane;
@@ -125,7 +140,7 @@ export function createProcessPool<J extends Job>(host: Host, options: PoolOption
       signal?.throwIfAborted();
       const lane = laneFor(model);
       if (lane.queue.size >= maxWaiting) throw busy();
-      const job = () => (isClosed ? Promise.reject(busy()) : runNow(lane, input, options));
+      const job = () => (isClosed ? Promise.reject(busy()) : runNow(host, lane, input, options));
       return (await enqueue(lane.queue, job, signal)) as Awaited<ReturnType<J>>;
     },
   };
