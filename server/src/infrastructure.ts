@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 
 import { systemClock, type Clock } from './clock';
 import { migrate } from './database/migrate';
-import { createPool } from './database/pool';
+import { createPool, SERVER_DEADLINES } from './database/pool';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import { createLog } from './log';
 import type { Settings } from './settings';
@@ -28,7 +28,7 @@ export type Infrastructure = {
 export async function openInfrastructure(settings: Settings): Promise<Infrastructure> {
   const log = createLog(settings.LOG_LEVEL);
   await migrate(settings.DATABASE_URL, log);
-  const db = createPool(settings.DATABASE_URL, log);
+  const db = createPool(settings.DATABASE_URL, log, SERVER_DEADLINES);
 
   const jobs = new PgBoss({ db: { executeSql: (sql, values) => db.query(sql, values) } });
   jobs.on('error', (error) => log.warn({ error }, 'The job queue failed a step'));

@@ -1,13 +1,25 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { isDatabaseOutage } from './outage';
+
 const MAX_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
+
+/** A machine that vanishes closes no connection, so each end stops waiting for the other. */
+export const SERVER_DEADLINES = {
+  query_timeout: 60_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
 
 /** The pool, or the client of a transaction. */
 export type Queryable = Pick<pg.ClientBase, 'query'>;
 
-export function createPool(connectionString: string, log: Logger): pg.Pool {
+export function createPool(
+  connectionString: string,
+  log: Logger,
+  deadlines?: typeof SERVER_DEADLINES,
+): pg.Pool {
   // A `date` is a day on the user's calendar, so it must not become a moment in the server's zone.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, String);
@@ -17,6 +29,7 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     types,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...deadlines,
   });
   // An unheard error would end the process: the pool emits those of idle clients, a busy client its own.
   const reportLoss = (error: Error) => log.warn({ error }, 'Lost a database connection');
@@ -38,7 +51,9 @@ export async function inTransaction<T>(
     tx.release();
     return result;
   } catch (error) {
-    await tx.query('ROLLBACK').then(() => tx.release(), tx.release);
+    // Closing the connection also rolls back, and does not wait for an answer.
+    if (isDatabaseOutage(error)) tx.release(true);
+    else await tx.query('ROLLBACK').then(() => tx.release(), tx.release);
     throw error;
   }
 }

@@ -8,7 +8,6 @@ export type Call<C extends Contract> = {
   input: InputOf<C>;
   /** Aborts when the caller leaves. */
   signal: AbortSignal;
-  ip: string;
 } & (C['access'] extends 'public' ? unknown : Caller) &
   (C['upload'] extends true ? { bytes: Buffer } : unknown);
 

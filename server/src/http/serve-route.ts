@@ -9,8 +9,10 @@ import {
 import express, { type Request, type RequestHandler, type Response } from 'express';
 
 import { findCaller, type Caller } from '../accounts/sign-ins';
+import { isDatabaseOutage } from '../database/outage';
 import type { Infrastructure } from '../infrastructure';
 import { ApiError } from './api-error';
+import { networkOf } from './network-of';
 import type { Route } from './route';
 
 const MAX_FAULTS_NAMED = 3;
@@ -33,6 +35,7 @@ function parseInput(contract: Contract, request: Request): object {
   const fields = inputTravelsInQuery(contract)
     ? request.query
     : (request.body as object | undefined);
+  if (Array.isArray(fields)) throw new ApiError('invalid_request', 'The body must be an object.');
   const result = contract.input.safeParse({ ...fields, ...request.params });
   if (result.success) return result.data;
   const faults = result.error.issues
@@ -47,6 +50,15 @@ function whenCallerLeaves(response: Response): AbortSignal {
     if (!response.writableFinished) controller.abort();
   });
   return controller.signal;
+}
+
+function sendReply(contract: Contract, response: Response, reply: unknown): void {
+  if (contract.reply === 'file') {
+    const file = reply as FileReply;
+    response.set(file.headers).end(file.bytes);
+  } else {
+    response.json(reply);
+  }
 }
 
 /** Every route checks the token, then Pro, then the rate, and only then reads the body. */
@@ -66,21 +78,23 @@ export function serveRoute(
 
   return async (request, response) => {
     const signal = whenCallerLeaves(response);
-    const ip = request.ip ?? '';
     const caller = await admit(infrastructure, contract, request);
-    await infrastructure.rateLimiter.spend(rateLimit, caller?.user.id ?? ip);
+    await infrastructure.rateLimiter.spend(
+      rateLimit,
+      caller?.user.id ?? networkOf(request.ip ?? ''),
+    );
     await readBody(request, response);
 
     const input = parseInput(contract, request);
     const bytes: unknown = contract.upload && (request.body ?? Buffer.alloc(0));
-    // `route` has matched the handler to this contract.
-    const reply = await handle({ ...caller, input, bytes, signal, ip } as never);
-
-    if (contract.reply === 'file') {
-      const file = reply as FileReply;
-      response.set(file.headers).end(file.bytes);
-    } else {
-      response.json(reply);
+    try {
+      // `route` has matched the handler to this contract.
+      sendReply(contract, response, await handle({ ...caller, input, bytes, signal } as never));
+    } catch (error) {
+      // A write fails if its account or sign-in has ended meanwhile, and that is the caller's 401.
+      const isExplained = error instanceof ApiError || isDatabaseOutage(error);
+      if (!isExplained) await admit(infrastructure, contract, request);
+      throw error;
     }
   };
 }

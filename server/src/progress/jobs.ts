@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies';
+import { workQueue } from '../work-queue';
 import { settleLeagues } from './settle-leagues';
 
 const QUEUE = 'settle-leagues';
@@ -11,5 +12,5 @@ export async function startLeagueJobs(dependencies: Dependencies): Promise<void>
   await jobs.schedule(QUEUE, EVERY_QUARTER_HOUR);
   // pg-boss skips the runs that fell due while no server was up.
   await jobs.send(QUEUE, {});
-  await jobs.work(QUEUE, () => settleLeagues(dependencies));
+  await workQueue(dependencies, QUEUE, () => settleLeagues(dependencies));
 }
