@@ -94,9 +94,9 @@ export function scoreThroughEnglish(
   return first.intoEnglish - shortfall + (sharesSense ? SHARED_SENSE_BONUS : 0);
 }
 
-/** A word's own entry leads, unless it is a curiosity and the word is a form of a common one. */
-export function scoreAsBase(score: number): number {
-  return min(score - BASE_HANDICAP, SOUND_SCORE);
+/** A word's own entry leads, unless it is out of use and the word is a form of a far commoner one. */
+export function scoreAsBase(score: number, ownEntryIsInUse: boolean): number {
+  return min(score - BASE_HANDICAP, ownEntryIsInUse ? SOUND_SCORE : Infinity);
 }
 
 /** Phones capitalise what is typed, so a capital says something only in German. */

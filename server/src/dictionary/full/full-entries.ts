@@ -55,16 +55,27 @@ function entriesOf(candidates: Candidate[], bases: Base[], lookUp: LookUp): Rank
   );
 }
 
+/** A word's own entry stays beside that of a base, unless the ranking is against it. */
+function outclasses(other: RankedEntry, entry: RankedEntry): boolean {
+  if (other.foundAs !== entry.foundAs || other.score <= entry.score) return false;
+  // Lists of forms do not say which of a word's parts of speech a form belongs to.
+  if (entry.inflectedForm && entry.lang !== 'en' && other.word === entry.word) return true;
+  const competes = other.inflectedForm === entry.inflectedForm || entry.score < 0;
+  return competes && !isWorthShowing(entry.score, other.score);
+}
+
 function likeliestFirst(entries: RankedEntry[], { word: typed, lang }: LookUp): RankedEntry[] {
+  // The sentences count "found" and "building" as verbs, so they cannot vouch for English entries.
+  const ownEntryIsInUse =
+    lang === 'en' ||
+    entries.some(({ inflectedForm, senses }) => !inflectedForm && senses[0]?.exampleIds.length);
   const rankOf = ({ word, score, inflectedForm }: RankedEntry) => {
     const asTyped = score - caseHandicap(typed, word, lang);
-    return inflectedForm ? scoreAsBase(asTyped) : asTyped;
+    return inflectedForm ? scoreAsBase(asTyped, ownEntryIsInUse) : asTyped;
   };
-  const isOutclassed = (entry: RankedEntry) =>
-    entries.some(
-      ({ foundAs, score }) => foundAs === entry.foundAs && !isWorthShowing(entry.score, score),
-    );
-  return entries.filter((entry) => !isOutclassed(entry)).sort((a, b) => rankOf(b) - rankOf(a));
+  return entries
+    .filter((entry) => !entries.some((other) => outclasses(other, entry)))
+    .sort((a, b) => rankOf(b) - rankOf(a));
 }
 
 /** The imported dictionary's entries, the likeliest first. */
