@@ -14,3 +14,10 @@ test('the limit counts code points', () => {
 test('blank text is refused', () => {
   expect(userText(2).safeParse(' \n').error.issues[0].message).toBe('must not be empty');
 });
+
+test('a pile of marks is refused before it is normalised', () => {
+  const pile = `e${'\u0301\0'.repeat(250_000)}${'\u0323'.repeat(250_000)}`;
+  expect(userText(50).safeParse(pile).error.issues).toMatchObject([
+    { message: 'has too many marks on one letter' },
+  ]);
+});

@@ -5,6 +5,8 @@ export const MAX_TEXT_LENGTH = 2000;
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+// The time to normalise a run of marks grows with its square. No language needs over 30.
+const PILE_OF_MARKS = /[\p{M}\0\p{Surrogate}]{31}/u;
 
 export function codePointCount(text: string): number {
   return Array.from(text).length;
@@ -19,6 +21,10 @@ export function cleanText(text: string): string {
 export function userText(maxLength: number): z.ZodString {
   return z
     .string()
+    .refine((text) => !PILE_OF_MARKS.test(text), {
+      error: 'has too many marks on one letter',
+      abort: true,
+    })
     .overwrite(cleanText)
     .min(1, 'must not be empty')
     .refine(

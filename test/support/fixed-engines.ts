@@ -3,11 +3,12 @@ import type { Translator } from '../../server/src/engines/translator/translator'
 
 /** Answers from `replies`, and marks any other sentence with its target: "[es] Good luck." */
 export function fixedTranslator(replies: Record<string, string> = {}): Translator {
+  const known = new Map(Object.entries(replies));
   return {
     engineFor: ({ targetLang }) => ({
       origin: 'embedded-model',
       translate: async (sentences) =>
-        sentences.map((sentence) => replies[sentence] ?? `[${targetLang}] ${sentence}`),
+        sentences.map((sentence) => known.get(sentence) ?? `[${targetLang}] ${sentence}`),
     }),
   };
 }

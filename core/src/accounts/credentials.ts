@@ -6,10 +6,12 @@ export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
+/** Checked first, since normalising a long run of marks is slow. */
+const MAX_TYPED_LENGTH = 1024;
 const INVISIBLE_MARKS = /\p{Cf}/gu;
 
 /** Keyboards differ in width and Unicode form; what the user meant does not. */
-const typed = z.string().normalize('NFKC');
+const typed = z.string().max(MAX_TYPED_LENGTH, { abort: true }).normalize('NFKC');
 
 export const emailSchema = typed
   .overwrite((text) => text.replace(INVISIBLE_MARKS, ''))
