@@ -47,7 +47,10 @@ export const DEFAULT_PROFILE: Profile = {
   reminderTime: '19:00',
 };
 
-export const userSchema = profileSchema.extend({
+/** A phone may not know the time zone that another device chose. */
+export const receivedProfileSchema = profileSchema.extend({ timezone: z.string() });
+
+export const userSchema = receivedProfileSchema.extend({
   id: z.uuid(),
   /** Null when a platform sign-in gave no address that the account could own. */
   email: z.string().nullable(),

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { userSchema } from '@wordwren/core';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand';
 
@@ -82,6 +83,12 @@ test('a guest’s history joins the account, and leaves with it', async () => {
   expect(await listHistory(openDatabase(), EVERYTHING)).toMatchObject([dog]);
   await account.signOut();
   expect(await listHistory(openDatabase(), EVERYTHING)).toEqual([]);
+});
+
+test('a user whose time zone the device does not know can sign in', async () => {
+  const user = userSchema.parse({ ...owner.user, timezone: 'America/Newly_Named' });
+  await account.enter({ ...owner, user });
+  expect(useSessionStore.getState().token).toBe(owner.token);
 });
 
 test.each(['signOut', 'delete'])(

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { deleteAccountContract, profileSchema, type SignedIn } from '@wordwren/core';
+import { deleteAccountContract, receivedProfileSchema, type SignedIn } from '@wordwren/core';
 
 import type { Services } from '@/services/services';
 import { whenLoaded } from '@/stores/device-storage';
@@ -45,7 +45,7 @@ async function enter(parts: Parts, { user, token }: SignedIn): Promise<void> {
   if (previous?.id !== user.id) {
     if (previous) await signOut(parts);
     await parts.library.open(user.id);
-    useSettingsStore.setState({ profile: profileSchema.parse(user) });
+    useSettingsStore.setState({ profile: receivedProfileSchema.parse(user) });
   }
   // The user is stored first, so that no crash leaves this token beside another's library.
   await useSessionStore.setState({ user: { id: user.id, email: user.email }, token });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { deckSchema, historyEntrySchema, reviewLogSchema, storedCardSchema } from '../cards';
 import { idSchema, stampSchema } from '../cards/fields';
 import type { Contract } from '../contract';
-import { profileSchema } from '../profile';
+import { receivedProfileSchema } from '../profile';
 
 export const MAX_SYNC_CHANGES = 500;
 export const MAX_SYNC_BYTES = 2 * 1024 * 1024;
@@ -50,8 +50,7 @@ export const syncContract = {
     refused: z.array(z.object({ id: idSchema, reason: z.string() })),
     /** The next page, and every row that the changes named. */
     rows: pulledRowsSchema,
-    // An older phone may not know the time zone that a newer one chose.
-    profile: profileSchema.extend({ timezone: z.string() }),
+    profile: receivedProfileSchema,
     profileStamp: stampSchema,
     cursor: cursorSchema,
     hasMore: z.boolean(),
