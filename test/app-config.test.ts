@@ -22,7 +22,8 @@ test('the resolved config asks only for the permissions in use, and says why', a
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
     },
   );
-  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  const { locales, _internal } = JSON.parse(stdout);
+  const { ios, android } = _internal.modResults;
 
   const reasons = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(reasons)).toEqual({
@@ -30,6 +31,7 @@ test('the resolved config asks only for the permissions in use, and says why', a
     NSCameraUsageDescription: expect.stringMatching(/^Wordwren .* signs and menus/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Wordwren .* photo that you choose/),
   });
+  expect(Object.keys(locales.es.ios).sort()).toEqual(reasons.map(([key]) => key).sort());
   expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
 
   const asked = android.manifest.manifest['uses-permission']
