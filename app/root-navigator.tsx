@@ -34,8 +34,9 @@ export function RootNavigator() {
   const isUnderSheet = useSheetStore(({ open }) => open.length > 0);
   const animation = useReducedMotion() ? 'none' : 'default';
 
+  // A view that could collapse would make a phone move the whole stack each time a sheet opens.
   return (
-    <Column grow aria-hidden={isUnderSheet}>
+    <Column grow collapsable={false} aria-hidden={isUnderSheet}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {hasOnboarded ? (
           <>

@@ -6,9 +6,15 @@ import { AppState } from 'react-native';
 export function watchDeviceState(): void {
   onlineManager.setEventListener((setOnline) => {
     const report = ({ isConnected }: NetworkState) => setOnline(isConnected !== false);
-    void getNetworkStateAsync().then(report);
+    const check = () => void getNetworkStateAsync().then(report);
+    check();
     const subscription = addNetworkStateListener(report);
-    return () => subscription.remove();
+    // Android can cut off an app in the background, and sends no event when it lets it back on.
+    const stopWatchingFocus = focusManager.subscribe((isFocused) => isFocused && check());
+    return () => {
+      subscription.remove();
+      stopWatchingFocus();
+    };
   });
 
   focusManager.setEventListener((setFocused) => {

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useSheetStore } from '@/stores/sheet-store';
@@ -19,9 +20,11 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'outlined',
     props: content,
-    position: isOverSheet ? 'top' : 'bottom',
+    // On Android the keyboard would cover it.
+    position: isOverSheet || Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: content.action ? ACTING_MS : READING_MS,
   });
+  AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export function hideToast(): void {

@@ -24,7 +24,7 @@ export function SwitchRow({ isOn, onChange, ...row }: Props) {
     <Pressable accessible={false} tabIndex={-1} onPress={toggle}>
       <ListRow
         {...row}
-        trailing={<Switch aria-label={row.title} value={isOn} onValueChange={onChange} />}
+        trailing={<Switch accessibilityLabel={row.title} value={isOn} onValueChange={onChange} />}
       />
     </Pressable>
   );

@@ -23,7 +23,7 @@ export function CardAnswer({ card }: Props) {
       <View style={[styles.rule, { borderColor: divider }]} />
       <CardSideText text={card.back} lang={card.backLang} prominent />
       {!studiesFront && <StudyAids card={card} />}
-      {card.exampleSource && (
+      {card.exampleSource ? (
         <Column gap="xs">
           <AppText variant="strong" lang={card.lang} centred>
             {card.exampleSource}
@@ -37,7 +37,7 @@ export function CardAnswer({ card }: Props) {
             {card.exampleTarget}
           </AppText>
         </Column>
-      )}
+      ) : null}
     </Column>
   );
 }

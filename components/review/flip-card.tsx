@@ -28,22 +28,25 @@ export function FlipCard({ card, isRevealed, onReveal, corner }: Props) {
       <View style={styles.underneath}>
         <LargeCard />
       </View>
-      <Animated.View aria-hidden={isRevealed} style={[styles.face, frontTurn]}>
-        <LargeCard>
-          {!isRevealed && (
-            <Pressable role="button" onPress={onReveal} style={styles.question}>
-              <CardSideText text={card.front} lang={card.frontLang} prominent />
-            </Pressable>
-          )}
-        </LargeCard>
-      </Animated.View>
-      {isRevealed && (
-        <Animated.View style={[styles.face, backTurn]}>
-          <LargeCard corner={corner}>
-            <CardAnswer card={card} />
+      {/* Without a view of their own, iOS turns the faces through the card underneath. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View aria-hidden={isRevealed} style={[styles.face, frontTurn]}>
+          <LargeCard>
+            {!isRevealed && (
+              <Pressable role="button" onPress={onReveal} style={styles.question}>
+                <CardSideText text={card.front} lang={card.frontLang} prominent />
+              </Pressable>
+            )}
           </LargeCard>
         </Animated.View>
-      )}
+        {isRevealed && (
+          <Animated.View style={[styles.face, backTurn]}>
+            <LargeCard corner={corner}>
+              <CardAnswer card={card} />
+            </LargeCard>
+          </Animated.View>
+        )}
+      </View>
     </View>
   );
 }

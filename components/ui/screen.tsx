@@ -29,6 +29,8 @@ export function Screen({ header, children, footer, scrolls = true, fill = 'backg
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so that gap counts towards its height.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[styles.fill, { backgroundColor: usePalette()[fill] }]}
     >
       <View style={[styles.column, safeArea]}>

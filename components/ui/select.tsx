@@ -1,6 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useScrollHandlers } from 'react-native-actions-sheet';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
@@ -15,6 +17,8 @@ import { Sheet } from './sheet';
 
 // The system picker is a wheel on iOS, which needs a sheet. Elsewhere it opens its own list.
 const PICKER_IS_WHEEL = Platform.OS === 'ios';
+// TalkBack skips a view that is wholly transparent.
+const UNSEEN_OPACITY = Platform.OS === 'android' ? 0.01 : 0;
 
 type Option<Value> = { value: Value; label: string };
 
@@ -101,20 +105,29 @@ function WheelSheet<Value extends string>({
   }
 
   return (
-    <Sheet title={label} onClose={onClose}>
-      <Picker
-        selectedValue={shown}
-        onValueChange={(next) => setShown(next)}
-        itemStyle={{ color: usePalette().text }}
-      >
-        {toItems(options)}
-      </Picker>
+    <Sheet title={label} onClose={onClose} draggable={false}>
+      <OwnDrags>
+        <Picker
+          selectedValue={shown}
+          onValueChange={(next) => setShown(next)}
+          itemStyle={{ color: usePalette().text }}
+        >
+          {toItems(options)}
+        </Picker>
+      </OwnDrags>
       <Button label={useText().common.done} onPress={confirm} />
     </Sheet>
   );
 }
 
+/** Lets a native view follow a drag, which the sheet around it would otherwise take for itself. */
+function OwnDrags({ children }: { children: ReactElement }) {
+  const { simultaneousHandlers } = useScrollHandlers();
+  const drag = Gesture.Native().simultaneousWithExternalGesture(...simultaneousHandlers);
+  return <GestureDetector gesture={drag}>{children}</GestureDetector>;
+}
+
 const styles = StyleSheet.create({
   face: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: UNSEEN_OPACITY },
 });

@@ -18,7 +18,13 @@ import { Eyebrow } from './eyebrow';
 const SCRIM_OPACITY = 0.6;
 const OPENING = { duration: DURATION.normal, dampingRatio: 1 };
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Off where dragging up and down means something else. */
+  draggable?: boolean;
+};
 
 /**
  * A bottom sheet, open while it is rendered and its screen is on top. It is drawn in a portal rather
@@ -43,7 +49,7 @@ export function Sheet(props: Props) {
   );
 }
 
-function OpenSheet({ title, onClose, children }: Props) {
+function OpenSheet({ title, onClose, children, draggable = true }: Props) {
   const palette = usePalette();
   const sheet = useRef<ActionSheetRef>(null);
   const id = useId();
@@ -67,12 +73,15 @@ function OpenSheet({ title, onClose, children }: Props) {
       aria-modal
       aria-label={title}
       aria-hidden={isCovered}
+      onAccessibilityEscape={() => sheet.current?.hide()}
+      collapsable={false}
       style={StyleSheet.absoluteFill}
     >
       <ActionSheet
         ref={sheet}
         isModal={false}
-        gestureEnabled
+        gestureEnabled={draggable}
+        headerAlwaysVisible
         disableElevation
         closeOnPressBack={false}
         animated={!useReducedMotion()}

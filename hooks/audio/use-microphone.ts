@@ -5,7 +5,9 @@ import { useEffect } from 'react';
 import { useMicrophoneStore } from '@/stores/microphone-store';
 
 async function request(): Promise<boolean> {
-  const { granted } = await requestRecordingPermissionsAsync();
+  // On Android, asking sends the app to the background for a moment, even once it is allowed.
+  const known = await getRecordingPermissionsAsync();
+  const { granted } = known.granted ? known : await requestRecordingPermissionsAsync();
   useMicrophoneStore.setState({ isDenied: !granted });
   return granted;
 }

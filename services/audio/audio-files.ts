@@ -21,11 +21,11 @@ export const audioFiles: AudioFiles = {
     return openFolder()
       .list()
       .filter((entry) => entry instanceof File)
-      .map(({ name, size, modificationTime }) => ({ name, size, writtenAt: modificationTime ?? 0 }))
+      .map(({ name, size, lastModified }) => ({ name, size, writtenAt: lastModified ?? 0 }))
       .sort((a, b) => a.writtenAt - b.writtenAt);
   },
   async write(name, bytes) {
-    await new File(openFolder(), name).write(bytes);
+    new File(openFolder(), name).write(bytes);
   },
   async locate(name) {
     const file = new File(openFolder(), name);
