@@ -9,7 +9,10 @@ module.exports = {
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist', '<rootDir>/.data'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.cjs'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/phone/native-modules.cjs',
+      '<rootDir>/test/phone/setup.cjs',
+    ],
     moduleNameMapper: {
       // There is no native networking here, so axios goes through Node's.
       '^axios$': require.resolve('axios'),

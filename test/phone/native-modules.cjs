@@ -36,7 +36,7 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
@@ -45,6 +45,23 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC' }],
   useCalendars: () => [{ timeZone: 'UTC' }],
 }));
+
+jest.mock('expo-notifications', () => {
+  const permission = { granted: false, canAskAgain: true };
+  return {
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: {},
+    getPermissionsAsync: async () => permission,
+    requestPermissionsAsync: async () => Object.assign(permission, { granted: true }),
+    getDevicePushTokenAsync: async () => ({ type: process.env.EXPO_OS, data: 'ab'.repeat(32) }),
+    getLastNotificationResponse: () => null,
+    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    cancelAllScheduledNotificationsAsync: jest.fn(),
+  };
+});
 
 jest.mock('expo-audio', () => {
   const methods = [
