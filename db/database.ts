@@ -4,6 +4,9 @@ import { Mutex } from 'async-mutex';
 import type { Connection, SqlValue } from './connection';
 import { migrate } from './migrations';
 
+// The default cache of 2 MB is smaller than a large library's indexes. This one is 16 MB.
+const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
+
 type DatabaseOptions = {
   connection: Connection;
   clock: { now(): Date };
@@ -59,7 +62,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
     return { query, newId, syncs, now, today: toLocalDate(now) };
   }
 
-  await connection.execute('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY');
+  await connection.execute(PRAGMAS);
   await inTransaction(connection, () => migrate(connection));
 
   return {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   partialMatchKey,
   useInfiniteQuery,
@@ -36,18 +37,21 @@ function previousDataOf<Data>(userId: string | null) {
     query && partialMatchKey(query.queryKey, libraryKey(userId)) ? data : undefined;
 }
 
-/** Reads from the device, and again after every write or pull and when the date changes. */
+/**
+ * Reads from the device, and again after every write or pull and when the date changes. A covered
+ * screen waits until it shows, so that its reads do not hold up those of the screen in use.
+ */
 export function useLibraryQuery<Data>(
   key: QueryKey,
   read: (db: Database) => Promise<Data>,
-  { enabled, keepPrevious }: Options = {},
+  { enabled = true, keepPrevious }: Options = {},
 ): UseQueryResult<Data> {
   const { userId, db } = useOpenLibrary();
   return useQuery<Data>({
     ...CACHING,
     queryKey: [...libraryKey(userId), ...key],
     queryFn: () => read(db),
-    enabled,
+    enabled: useIsFocused() && enabled,
     placeholderData: keepPrevious ? previousDataOf(userId) : undefined,
   });
 }
@@ -62,6 +66,7 @@ export function useLibraryPages<Row>(
     ...CACHING,
     queryKey: [...libraryKey(userId), ...key],
     queryFn: ({ pageParam }) => read(db, { offset: pageParam, limit: PAGE_ROWS }),
+    enabled: useIsFocused(),
     initialPageParam: 0,
     getNextPageParam: (rows, _pages, offset) =>
       rows.length === PAGE_ROWS ? offset + PAGE_ROWS : null,
