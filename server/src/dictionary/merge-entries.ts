@@ -1,5 +1,6 @@
 import { unique, uniqueBy } from './collections';
 import type { FoundEntry, FoundSense, LookUp } from './found-entry';
+import { ruleBases } from './rule-bases';
 import { exactKey, looseKey, loosen } from './word-keys';
 
 const MAX_ENTRIES = 4;
@@ -22,10 +23,13 @@ function enrich(sense: FoundSense, others: FoundSense[]): FoundSense {
   };
 }
 
-function join(entry: FoundEntry, later: FoundEntry): FoundEntry {
+function join(entry: FoundEntry, later: FoundEntry, { targetLang }: LookUp): FoundEntry {
   if (later.origin === 'starter') return { ...entry, senses: [...entry.senses, ...later.senses] };
   const senses = entry.senses.map((sense) => enrich(sense, later.senses));
-  const shown = senses.flatMap((sense) => [...textsOf(sense), ...sense.synonyms]).map(looseKey);
+  const shown = senses
+    .flatMap((sense) => [...textsOf(sense), ...sense.synonyms])
+    .map(looseKey)
+    .flatMap((key) => [key, ...ruleBases(key, targetLang).map(({ base }) => base)]);
   const isNew = (sense: FoundSense) =>
     !textsOf(sense).some((text) => shown.includes(looseKey(text)));
   return { ...entry, senses: [...senses, ...later.senses.filter(isNew)] };
@@ -74,7 +78,7 @@ export function mergeEntries(
   const merged: FoundEntry[] = [];
   for (const entry of closestSpellings(interleave(starter, full), lookUp)) {
     const earlier = merged.find((other) => isSameEntry(other, entry));
-    if (earlier) merged[merged.indexOf(earlier)] = join(earlier, entry);
+    if (earlier) merged[merged.indexOf(earlier)] = join(earlier, entry, lookUp);
     else if (!merged.some((other) => repeats(entry, other))) merged.push(entry);
   }
   const firstBase = merged.find(({ inflectedForm }) => inflectedForm);

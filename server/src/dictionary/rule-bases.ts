@@ -18,6 +18,15 @@ const ARTICLES: Partial<Record<Language, RegExp>> = {
   nl: /^(de|het|een) /,
 };
 
+const INFINITIVE_MARKERS: Partial<Record<Language, RegExp>> = {
+  en: /^to /,
+  ro: /^a /,
+  sv: /^att /,
+  da: /^at /,
+  nb: /^å /,
+  is: /^að /,
+};
+
 const RESPELLINGS: Partial<Record<Language, (text: string) => string>> = {
   // Wiktionary files most words under their American spelling.
   en: (text) =>
@@ -33,12 +42,12 @@ export function ruleBases(form: string, lang: Language): Base[] {
   const bases: Omit<Base, 'form'>[] = [
     { base: RESPELLINGS[lang]?.(form) ?? form, inflected: false },
     { base: form.replace(ARTICLES[lang] ?? '', ''), inflected: true, partOfSpeech: 'noun' },
+    {
+      base: form.replace(INFINITIVE_MARKERS[lang] ?? '', ''),
+      inflected: false,
+      partOfSpeech: 'verb',
+    },
+    ...(lang === 'en' ? englishBases(form) : []).map((found) => ({ ...found, inflected: true })),
   ];
-  if (lang === 'en') {
-    bases.push(
-      { base: form.replace(/^to /, ''), inflected: false, partOfSpeech: 'verb' },
-      ...englishBases(form).map((found) => ({ ...found, inflected: true })),
-    );
-  }
   return bases.filter(({ base }) => base !== form).map((found) => ({ ...found, form }));
 }
