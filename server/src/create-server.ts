@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies';
@@ -13,6 +13,12 @@ import { allRoutes } from './routes';
 const PREFLIGHT_CACHE_SECONDS = 7200;
 const COMPRESS_FROM_BYTES = 8192;
 
+/** iOS would otherwise keep replies on disk, with the token that asked for them. */
+const forbidCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
 export function createServer(dependencies: Dependencies): Express {
   const { settings, log } = dependencies;
   const origin = settings.CORS_ORIGINS.includes('*') ? '*' : settings.CORS_ORIGINS;
@@ -22,6 +28,7 @@ export function createServer(dependencies: Dependencies): Express {
   app.disable('etag');
   app.use(requestLog(log));
   app.use(helmet());
+  app.use(forbidCaching);
   app.use(cors({ origin, exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(compression({ threshold: COMPRESS_FROM_BYTES }));
 

@@ -53,6 +53,12 @@ test.each(withAccess('pro'))('$name refuses a free user and a lapsed one', async
     expect(await call(account)).toMatchObject(refusal(403, 'pro_required'));
 });
 
+test('neither an answer nor a refusal may be cached', async () => {
+  const { http } = await server.signUp();
+  await http.get('/progress').expect(200).expect('Cache-Control', 'no-store');
+  await http.get('/stories').expect(403).expect('Cache-Control', 'no-store');
+});
+
 test('the API page lists every route with its access and its rate limit', () => {
   const page = readFileSync('docs/api.md', 'utf8');
   const rows = [...page.matchAll(/^\| `([A-Z]+ \/\S*)` +\| (\w+) +\| +([\d,]+) /gm)];
