@@ -23,8 +23,7 @@ export function createProgressTracker(
   { clock }: Pick<Infrastructure, 'clock'>,
   notifier: Pick<Notifier, 'queue'>,
 ): ProgressTracker {
-  async function updateRewards(tx: Queryable, user: User, now: Date): Promise<void> {
-    await updateLeagueEntry(tx, user.id, now);
+  async function announceAchievements(tx: Queryable, user: User, now: Date): Promise<void> {
     const unlocked = await unlockAchievements(tx, user, now);
     await notifier.queue(
       tx,
@@ -37,15 +36,19 @@ export function createProgressTracker(
       const now = clock.now();
       await lockUser({ tx, userId: user.id }, now);
       const xp = await payForActivity(tx, user, activity, now);
-      await updateRewards(tx, user, now);
+      await updateLeagueEntry(tx, user.id, now);
+      await announceAchievements(tx, user, now);
       return xp;
     },
 
     async recordStudy(tx, user, days) {
       const now = clock.now();
       await lockUser({ tx, userId: user.id }, now);
-      await payForReviews(tx, user, days, now);
-      await updateRewards(tx, user, now);
+      if (days.length > 0) {
+        await payForReviews(tx, user, days, now);
+        await updateLeagueEntry(tx, user.id, now);
+      }
+      await announceAchievements(tx, user, now);
     },
   };
 }
