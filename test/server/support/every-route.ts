@@ -18,7 +18,7 @@ export async function serveEveryRoute() {
     infrastructure: { rateLimiter: noRateLimits },
     replace: (real) => ({
       ...practiceStandIn(real).replaces,
-      translator: fixedTranslator(Object.create(null)),
+      translator: fixedTranslator(),
       recogniser: fixedRecogniser(),
       identities: createIdentityVerifier(real, { apple: keys.url, google: keys.url }),
       mailer: { send: async () => {} },
