@@ -45,13 +45,15 @@ beforeEach(async () => {
 
 function createTestServices(stored) {
   const queryClient = new QueryClient();
-  const library = createLibrary({ databaseFiles: createMemoryFiles(), queryClient });
+  const databaseFiles = createMemoryFiles();
+  const library = createLibrary({ databaseFiles, queryClient });
   const getToken = () => useSessionStore.getState().token;
   const api = createHttpApi({ baseUrl: server.url, getToken, onTokenRefused() {} });
   return {
     apiUrl: server.url,
     api,
     queryClient,
+    databaseFiles,
     library,
     sync: createSync({ api, library }),
     audio: { clearCache: vi.fn() },
@@ -109,6 +111,21 @@ test.each(['signOut', 'delete'])(
     expect(await tokenWorks(server, owner.token)).toBe(false);
   },
 );
+
+test.each([
+  ['secrets', 'set'],
+  ['databaseFiles', 'open'],
+  ['databaseFiles', 'remove'],
+])('if %s.%s fails in a sign-out, the open library is still the user’s', async (part, method) => {
+  await account.enter(owner);
+  vi.spyOn(services[part], method).mockRejectedValueOnce(new Error('Out of order'));
+
+  await expect(account.signOut()).rejects.toThrow('Out of order');
+  expect(services.library.current().userId).toBe(useSessionStore.getState().user?.id ?? null);
+
+  await account.signOut();
+  expect(useSessionStore.getState()).toEqual({ user: null, token: null });
+});
 
 test('a deletion that the server refuses removes nothing from the device', async () => {
   await enterWithDeck();

@@ -1,5 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import { deleteAccountContract, receivedProfileSchema, type SignedIn } from '@wordwren/core';
+import {
+  deleteAccountContract,
+  receivedProfileSchema,
+  type Profile,
+  type SignedIn,
+} from '@wordwren/core';
 
 import type { Services } from '@/services/services';
 import { whenLoaded } from '@/stores/device-storage';
@@ -24,6 +29,7 @@ export type Account = {
 
 type OtherServices = Omit<Services, 'account'>;
 type Parts = OtherServices & { tokens: TokenKeeper };
+type Departure = { keepsLibrary: boolean; profile: Profile; hasOnboarded?: false };
 
 async function restore({ library, tokens }: Parts): Promise<void> {
   await Promise.all([whenLoaded(useSessionStore), whenLoaded(useSettingsStore)]);
@@ -59,32 +65,40 @@ async function expire({ tokens }: Parts, token: string): Promise<void> {
   await tokens.drop();
 }
 
-async function becomeGuest({ queryClient, audio, notifications }: Parts): Promise<void> {
+/**
+ * The session ends straight after its library closes, and the clearing up comes last. A failure in
+ * between would leave a signed-in user saving cards to the guest's library, which never syncs.
+ */
+async function becomeGuest(parts: Parts, { keepsLibrary, ...settings }: Departure): Promise<void> {
+  const { library, tokens, queryClient, audio, notifications } = parts;
+  const { userId } = library.current();
+  await library.open(null);
+  useSettingsStore.setState(settings);
   useSessionStore.setState({ user: null, token: null });
+
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries();
-  await Promise.all([audio.clearCache(), notifications.clearReminders()]);
+  void tokens.revokeRetired();
+  await Promise.all([
+    userId !== null && !keepsLibrary && library.erase(userId),
+    audio.clearCache(),
+    notifications.clearReminders(),
+  ]);
 }
 
 async function signOut(parts: Parts): Promise<void> {
-  const { library, tokens } = parts;
-  if ((await library.countUnsynced()) > 0) await library.open(null);
-  else await library.erase();
-  await tokens.retire();
-  void tokens.revokeRetired();
-
-  useSettingsStore.setState(({ profile: { nativeLang, targetLang } }) => ({
+  const { nativeLang, targetLang } = useSettingsStore.getState().profile;
+  await parts.tokens.retire();
+  await becomeGuest(parts, {
+    keepsLibrary: (await parts.library.countUnsynced()) > 0,
     profile: { ...deviceProfile(), nativeLang, targetLang },
-  }));
-  await becomeGuest(parts);
+  });
 }
 
 async function deleteAccount(parts: Parts): Promise<void> {
   await parts.api.call(deleteAccountContract, {});
-  await parts.library.erase();
+  await becomeGuest(parts, { keepsLibrary: false, profile: deviceProfile(), hasOnboarded: false });
   await parts.tokens.drop();
-  useSettingsStore.setState({ hasOnboarded: false, profile: deviceProfile() });
-  await becomeGuest(parts);
 }
 
 export function createAccount(services: OtherServices): Account {

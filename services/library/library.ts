@@ -15,8 +15,8 @@ export type OpenLibrary = { userId: string | null; db: Database };
 export type Library = {
   /** Switches to the account, which takes over the guest's history, or with null to the guest. */
   open(userId: string | null): Promise<void>;
-  /** Deletes the open account's database, and switches to the guest. */
-  erase(): Promise<void>;
+  /** Deletes the database of an account that is no longer open. */
+  erase(userId: string): Promise<void>;
   /** The open account's changes that the server does not have. */
   countUnsynced(): Promise<number>;
   current(): OpenLibrary;
@@ -62,16 +62,9 @@ export function createLibrary({
     await previous?.db.close();
   }
 
-  async function erase(): Promise<void> {
-    const { userId } = current();
-    if (userId === null) return;
-    await switchTo(null);
-    await databaseFiles.remove(fileName(userId));
-  }
-
   return {
     open: (userId) => switching.runExclusive(() => switchTo(userId)),
-    erase: () => switching.runExclusive(erase),
+    erase: (userId) => switching.runExclusive(() => databaseFiles.remove(fileName(userId))),
     countUnsynced: async () => (await readSyncStatus(current().db)).unsynced,
     current,
     onSwitch: store.subscribe,

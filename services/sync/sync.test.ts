@@ -94,7 +94,7 @@ test("the guest's history goes to the next account that signs in, and no further
   for (const account of [owner, await server.signUp()]) {
     await signIn(account);
     await sync.flush();
-    await library.erase();
+    await library.open(null);
     counts.push(await countOnServer('history_entries', account));
   }
   expect(counts).toEqual([1, 0]);
@@ -102,7 +102,8 @@ test("the guest's history goes to the next account that signs in, and no further
 
 test('erasing leaves the guest, and nothing of the account', async () => {
   await createDeck(library.current().db, 'Travel');
-  await library.erase();
+  await library.open(null);
+  await library.erase(owner.user.id);
   expect(library.current().userId).toBeNull();
 
   await library.open(owner.user.id);
