@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { createTestClock } from '@/test/support/test-clock';
@@ -42,4 +41,12 @@ test('opening again keeps what was stored', async () => {
 test('a database from a newer release is left alone', async () => {
   const opening = openTwice((_first, connection) => connection.execute('PRAGMA user_version = 99'));
   await expect(opening).rejects.toThrow('newer');
+});
+
+test('the duplicate check finds a match key through an index', async () => {
+  const db = await openTestDatabase();
+  const plan = await db.read((turn) =>
+    turn.query(`EXPLAIN QUERY PLAN SELECT * FROM cards WHERE matchKey = 'hola'`),
+  );
+  expect(plan).toMatchObject([{ detail: expect.stringContaining('USING INDEX cardsByMatchKey') }]);
 });

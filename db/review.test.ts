@@ -9,6 +9,7 @@ import { createDeck, deleteDeck } from './decks';
 import { gradeCard, undoGrade } from './grades';
 import { listReviewDays } from './review-logs';
 import { countDue, findNextDueDate, readForecast, readReviewQueue } from './review-queue';
+import { readSyncStatus } from './sync-state';
 
 const clock = createTestClock();
 let db, deckId;
@@ -105,6 +106,31 @@ test('Good tapped twice writes one log', async () => {
     gradings[0].log,
   ]);
   expect(await findCard(db, card.id)).toMatchObject({ intervalDays: 1, repetitions: 1 });
+});
+
+test('a grade whose last step fails leaves no log, no XP and nothing to sync', async () => {
+  const card = await addCard(db, deckId, 'hola');
+  const status = await readSyncStatus(db);
+  await db.write((turn) =>
+    turn.query(`CREATE TRIGGER fail BEFORE UPDATE ON cards BEGIN SELECT RAISE(ABORT, 'Full'); END`),
+  );
+
+  await expect(gradeCard(db, card, 'good')).rejects.toThrow('Full');
+  expect(await db.read((turn) => turn.query('SELECT * FROM reviewLogs'))).toEqual([]);
+  expect(await listReviewDays(db)).toEqual([]);
+  expect(await readSyncStatus(db)).toEqual(status);
+});
+
+test('a log keeps its date when the user travels', async () => {
+  travel('Asia/Tokyo', '2027-06-11T06:00');
+  await gradeCard(db, await addCard(db, deckId, 'hola'), 'good');
+  travel('America/New_York', '2027-06-10T19:00');
+  await gradeCard(db, await addCard(db, deckId, 'adiós'), 'good');
+
+  expect(await listReviewDays(db)).toEqual([
+    { date: '2027-06-10', cardsReviewed: 1 },
+    { date: '2027-06-11', cardsReviewed: 1 },
+  ]);
 });
 
 test('a day counts each card once, even after its deck is deleted', async () => {

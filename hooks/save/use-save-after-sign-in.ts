@@ -20,8 +20,8 @@ export function useSaveAfterSignIn(): void {
     if (step?.name !== 'signIn') return;
     endSave();
     if (!hasAccount) return;
-    // An existing account's decks must be here before one is chosen or asked for.
-    await sync.flush();
+    // The choice of deck and the duplicate check need all of an existing account's cards.
+    await sync.pullCards();
     save(step.request);
   });
 

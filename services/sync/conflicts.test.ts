@@ -63,6 +63,12 @@ describe.each(['A', 'B'])('when %s syncs first', (first) => {
     expect((await settled()).cards).toMatchObject([{ back: 'bench', intervalDays: 1 }]);
   });
 
+  test('the later arrival wins a tie', async () => {
+    await editCard(a.db, card.id, { back: 'from A' });
+    await editCard(b.db, card.id, { back: 'from B' });
+    expect((await settled()).cards).toMatchObject([{ back: first === 'A' ? 'from B' : 'from A' }]);
+  });
+
   test('an edit and a move both hold', async () => {
     await editCard(a.db, card.id, { back: 'bench' });
     server.clock.advance(MINUTE_MS);

@@ -8,7 +8,13 @@ export type Exchange = {
   refusedCount: number;
   hasMoreToSend: boolean;
   hasMoreToPull: boolean;
+  hasMoreCardsToPull: boolean;
 };
+
+/** The server sends history and logs only once it has sent every deck and card. */
+function isPastCards({ cursor: from }: SyncRequest, { cursor: to }: SyncReply): boolean {
+  return to.history > (from?.history ?? 0) || to.logs > (from?.logs ?? 0);
+}
 
 /** One request of a sync: sends the oldest queued changes, and stores the page that comes back. */
 export async function exchange(
@@ -25,5 +31,6 @@ export async function exchange(
     refusedCount: reply.refused.length,
     hasMoreToSend: unsynced > refused,
     hasMoreToPull: reply.hasMore,
+    hasMoreCardsToPull: reply.hasMore && !isPastCards(request, reply),
   };
 }

@@ -6,9 +6,11 @@ import { listDecks } from '@/db/deck-list';
 import { createDeck } from '@/db/decks';
 import { gradeCard } from '@/db/grades';
 import { recordTranslation } from '@/db/history';
+import { readSyncStatus } from '@/db/sync-state';
 import { createHttpApi } from '@/services/api/http-api';
 import { createLibrary } from '@/services/library/library';
 import { useSessionStore } from '@/stores/session-store';
+import { seedLargeAccount } from '@/test/support/large-account';
 import { addCard, createMemoryFiles } from '@/test/support/test-database';
 import { noRateLimits, startTestServer } from '@/test/support/test-server';
 
@@ -19,7 +21,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
   default: { getItem: () => null, setItem() {} },
 }));
 
-let server, library, sync, owner;
+let server, api, library, sync, owner;
 
 beforeAll(async () => {
   server = await startTestServer({ infrastructure: { rateLimiter: noRateLimits } });
@@ -27,7 +29,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 beforeEach(async () => {
-  const api = createHttpApi({
+  api = createHttpApi({
     baseUrl: server.url,
     getToken: () => useSessionStore.getState().token,
     onTokenRefused: () => useSessionStore.setState({ token: null }),
@@ -120,4 +122,26 @@ test('listeners hear of stored and of refused changes', async () => {
   await deleteCard(library.current().db, crypto.randomUUID());
   await sync.flush();
   expect(events).toEqual(['stored', 'refused']);
+});
+
+test('a device has one request under way at a time', async () => {
+  const { call } = api;
+  const events = [];
+  vi.spyOn(api, 'call').mockImplementation((...request) => {
+    events.push('sent');
+    return call(...request).finally(() => events.push('answered'));
+  });
+
+  await Promise.all([sync.flush(), sync.flush()]);
+  expect(events).toEqual(['sent', 'answered', 'sent', 'answered']);
+});
+
+test('a new device can wait for every card of a large account, without its logs', async () => {
+  await seedLargeAccount(server.db, owner.user.id, 1200);
+  await sync.pullCards();
+
+  const { db } = library.current();
+  const decks = await listDecks(db);
+  expect(decks.reduce((total, { cardCount }) => total + cardCount, 0)).toBe(1200);
+  expect((await readSyncStatus(db)).firstSyncProgress).not.toBeNull();
 });

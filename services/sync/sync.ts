@@ -17,6 +17,8 @@ export type Sync = Scheduler & {
   restart(): Promise<void>;
   /** Sends what is waiting. It does not reject: what could not be sent stays queued. */
   flush(): Promise<void>;
+  /** Brings every deck and card, without waiting for history and logs. It does not reject. */
+  pullCards(): Promise<void>;
   /** Returns the function that stops listening. */
   on(event: SyncEvent, listener: () => void): () => void;
 };
@@ -67,6 +69,7 @@ export function createSync({ api, library }: Pick<Services, 'api' | 'library'>):
       return requeueRefused(library.current().db).finally(scheduler.now);
     },
     flush: () => exchangeWhile((last) => last.hasMoreToSend).catch(scheduler.soon),
+    pullCards: () => exchangeWhile((last) => last.hasMoreCardsToPull).catch(scheduler.soon),
     on(event, listener) {
       listeners[event].add(listener);
       return () => void listeners[event].delete(listener);
