@@ -6,7 +6,7 @@ import { WordSheet } from '@/components/lookup/word-sheet';
 import { SaveSheet } from '@/components/save/save-sheet';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSignInOnExpiry } from '@/hooks/account/use-sign-in-on-expiry';
-import { useSyncTriggers } from '@/hooks/library/use-sync-triggers';
+import { useLibraryUpkeep } from '@/hooks/library/use-library-upkeep';
 import { useNotifications } from '@/hooks/notifications/use-notifications';
 import { useAudioAhead } from '@/hooks/review/use-audio-ahead';
 import { usePalette } from '@/hooks/use-palette';
@@ -36,7 +36,7 @@ export function Shell() {
 
 /** What goes on whichever screen shows. */
 function BackgroundWork() {
-  useSyncTriggers();
+  useLibraryUpkeep();
   useSignInOnExpiry();
   useNotifications();
   useAudioAhead();

@@ -23,6 +23,7 @@ export type Duplicate = {
 
 type PlacedCard = { card: Card; deckName: Deck['name'] };
 export type SaveHint = PlacedCard & { kind: 'otherDeck' | 'reversed' };
+export type SavedCard = PlacedCard & { hasMeaning: boolean };
 
 function cardsWithFront(turn: Turn, front: string, lang: Language): Promise<Card[]> {
   return selectCards(turn, 'WHERE matchKey = ?', [matchKey(front, lang)]);
@@ -76,10 +77,7 @@ export async function findHint(turn: Turn, text: CardText): Promise<SaveHint | n
 }
 
 /** Where this front is already a card, in any deck, and whether that card has this back too. */
-export function findSavedCard(
-  db: Database,
-  text: CardText,
-): Promise<(PlacedCard & { hasMeaning: boolean }) | null> {
+export function findSavedCard(db: Database, text: CardText): Promise<SavedCard | null> {
   return db.read(async (turn) => {
     const card = await findSameCard(turn, text);
     if (!card) return null;

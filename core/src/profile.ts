@@ -32,6 +32,7 @@ export const profileSchema = z.object({
 });
 
 export type Profile = z.infer<typeof profileSchema>;
+export type ProfileLanguages = Pick<Profile, 'nativeLang' | 'targetLang'>;
 
 export const DEFAULT_PROFILE: Profile = {
   nativeLang: 'en',

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** The most code points that are translated or spoken at once. */
 export const MAX_TEXT_LENGTH = 2000;
+/** A translation from Chinese can be several times as long as its source. */
+export const MAX_TRANSLATION_LENGTH = 8 * MAX_TEXT_LENGTH;
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
@@ -10,6 +12,10 @@ const PILE_OF_MARKS = /[\p{M}\0\p{Surrogate}]{31}/u;
 
 export function codePointCount(text: string): number {
   return Array.from(text).length;
+}
+
+export function hasSomethingToSay(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
 }
 
 /** The form in which users' text is sent and stored. */

@@ -8,7 +8,7 @@ import { mailStandIn } from './mail';
 import { platformSignInStandIn } from './platform-sign-in';
 import type { StandIn } from './stand-in';
 
-export const TEST_LOGINS = { free: 'free@example.com', pro: 'pro@example.com' };
+const TEST_LOGINS = { free: 'free@example.com', pro: 'pro@example.com' };
 const TEST_PASSWORD = 'wordwren';
 
 /** Makes those that are missing, so one that was deleted comes back at the next start. */

@@ -3,13 +3,13 @@ import {
   partialMatchKey,
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import type { Page } from '@/db/search';
+import type { Loadable } from '@/hooks/loadable';
 import { libraryKey } from '@/services/library/library';
 
 import { useOpenLibrary } from './use-database';
@@ -19,23 +19,7 @@ const PAGE_ROWS = 50;
 // Only a write makes rows stale, and a screen that opens must not show them as they were before it.
 const CACHING = { staleTime: Infinity, gcTime: 0 };
 
-type Options = {
-  enabled?: boolean;
-  /** Shows the last key's data while the new key's is read. */
-  keepPrevious?: boolean;
-};
-
-export type LibraryPages<Row> = {
-  data: Row[] | undefined;
-  error: Error | null;
-  refetch(): unknown;
-  loadMore(): void;
-};
-
-function previousDataOf<Data>(userId: string | null) {
-  return (data: Data | undefined, query?: { queryKey: QueryKey }) =>
-    query && partialMatchKey(query.queryKey, libraryKey(userId)) ? data : undefined;
-}
+export type LibraryPages<Row> = Loadable<Row[]> & { loadMore(): void };
 
 /**
  * Reads from the device, and again after every write or pull and when the date changes. A covered
@@ -44,15 +28,13 @@ function previousDataOf<Data>(userId: string | null) {
 export function useLibraryQuery<Data>(
   key: QueryKey,
   read: (db: Database) => Promise<Data>,
-  { enabled = true, keepPrevious }: Options = {},
 ): UseQueryResult<Data> {
   const { userId, db } = useOpenLibrary();
   return useQuery<Data>({
     ...CACHING,
     queryKey: [...libraryKey(userId), ...key],
     queryFn: () => read(db),
-    enabled: useIsFocused() && enabled,
-    placeholderData: keepPrevious ? previousDataOf(userId) : undefined,
+    enabled: useIsFocused(),
   });
 }
 
@@ -70,7 +52,9 @@ export function useLibraryPages<Row>(
     initialPageParam: 0,
     getNextPageParam: (rows, _pages, offset) =>
       rows.length === PAGE_ROWS ? offset + PAGE_ROWS : null,
-    placeholderData: previousDataOf<InfiniteData<Row[], number>>(userId),
+    // The rows of an earlier search may stand in, but never those of another account.
+    placeholderData: (earlier, query) =>
+      query && partialMatchKey(query.queryKey, libraryKey(userId)) ? earlier : undefined,
   });
 
   return {

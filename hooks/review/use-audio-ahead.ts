@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 
 import { readReviewQueue } from '@/db/review-queue';
+import { usePrefetchCardAudio } from '@/hooks/audio/use-prefetch-card-audio';
 import { useDatabase } from '@/hooks/library/use-database';
 import { useSyncStatus } from '@/hooks/library/use-sync-status';
 import { useOnline } from '@/hooks/use-online';
 import { useToday } from '@/hooks/use-today';
-
-import { usePrefetchCardAudio } from './use-prefetch-card-audio';
 
 const MAX_CARDS = 100;
 

@@ -1,10 +1,11 @@
 import { xpForDay, type Card, type LocalDate } from '@wordwren/core';
 
 import type { Grading } from '@/db/grades';
-import { listReviewDays } from '@/db/review-logs';
 import { readForecast, type ForecastDay } from '@/db/review-queue';
 import { useLibraryQuery } from '@/hooks/library/use-library-query';
 import { useProgress } from '@/hooks/progress/use-progress';
+
+import { useReviewDays } from './use-review-days';
 
 type ReviewSummary = {
   missed: Card[];
@@ -21,7 +22,7 @@ function xpAdded(date: LocalDate, cardsReviewed: number, gradings: Grading[]): n
 }
 
 export function useReviewSummary(deckId: string | null, gradings: Grading[]): ReviewSummary {
-  const { data: days = [] } = useLibraryQuery(['review-days'], listReviewDays);
+  const days = useReviewDays() ?? [];
   const { data: forecast = [] } = useLibraryQuery(['forecast', deckId], (db) =>
     readForecast(db, deckId),
   );

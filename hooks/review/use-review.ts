@@ -1,25 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Card, Grade } from '@wordwren/core';
 import { useEffect, useState } from 'react';
 
 import { gradeCard, undoGrade, type Grading } from '@/db/grades';
 import { readReviewQueue, type ReviewQueue } from '@/db/review-queue';
+import { usePrefetchCardAudio } from '@/hooks/audio/use-prefetch-card-audio';
 import { useDatabase } from '@/hooks/library/use-database';
 import { useLibraryQuery } from '@/hooks/library/use-library-query';
+import type { Loadable } from '@/hooks/loadable';
 import { useAction } from '@/hooks/use-action';
-
-import { usePrefetchCardAudio } from './use-prefetch-card-audio';
 
 const CARDS_AHEAD = 20;
 
 type Remaining = { card: Card | undefined; count: number };
 
 type Review = {
-  remaining: { data: Remaining | undefined; error: Error | null; refetch(): unknown };
+  remaining: Loadable<Remaining>;
   gradings: Grading[];
   grade(card: Card, grade: Grade): void;
   /** Takes back the last grade, if there is one. */
   undo?: () => void;
 };
+
+function useReviewQueue(deckId: string | null): UseQueryResult<ReviewQueue> {
+  return useLibraryQuery(['review-queue', deckId], (db) =>
+    readReviewQueue(db, deckId, CARDS_AHEAD),
+  );
+}
 
 /** Skips what has just been graded, so the next card need not wait for the queue to be read again. */
 function remainingIn({ cards, dueCount }: ReviewQueue, gradings: Grading[]): Remaining {
@@ -35,13 +42,7 @@ export function useReview(deckId: string | null): Review {
   const db = useDatabase();
   const prefetchAudio = usePrefetchCardAudio();
   const [gradings, setGradings] = useState<Grading[]>([]);
-  const {
-    data: queue,
-    error,
-    refetch,
-  } = useLibraryQuery(['review-queue', deckId], (library) =>
-    readReviewQueue(library, deckId, CARDS_AHEAD),
-  );
+  const { data: queue, error, refetch } = useReviewQueue(deckId);
 
   useEffect(() => prefetchAudio(queue?.cards ?? []), [queue, prefetchAudio]);
 

@@ -1,8 +1,8 @@
 import { addMeaning } from '@/db/cards';
+import { usePrefetchCardAudio } from '@/hooks/audio/use-prefetch-card-audio';
 import { useDatabase } from '@/hooks/library/use-database';
 import { useAction } from '@/hooks/use-action';
 import { useText } from '@/hooks/use-text';
-import { usePrefetchCardAudio } from '@/hooks/review/use-prefetch-card-audio';
 import { haptics } from '@/services/haptics';
 import { showToast } from '@/services/toast';
 import { endSave, type DuplicateChoice } from '@/stores/save-store';

@@ -1,6 +1,6 @@
 import type { SaveOptions, SaveResult } from '@/db/cards';
+import { usePrefetchCardAudio } from '@/hooks/audio/use-prefetch-card-audio';
 import { useAction, type Action } from '@/hooks/use-action';
-import { usePrefetchCardAudio } from '@/hooks/review/use-prefetch-card-audio';
 import { haptics } from '@/services/haptics';
 import { endSave, goToSaveStep } from '@/stores/save-store';
 

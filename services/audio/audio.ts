@@ -1,4 +1,4 @@
-import { splitUtterance, type Utterance } from '@wordwren/core';
+import type { Utterance } from '@wordwren/core';
 import { setAudioModeAsync } from 'expo-audio';
 
 import type { Services } from '@/services/services';
@@ -7,6 +7,7 @@ import { createClipStore } from './clip-store';
 import { createClipSource } from './clips';
 import { playFile } from './play-file';
 import { createPrefetcher } from './prefetcher';
+import { splitUtterance } from './utterance';
 
 const SLOW_RATE = 0.7;
 

@@ -4,11 +4,12 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { ApiFailure, type Api } from '@/services/api/api';
 
 import type { ClipStore } from './clip-store';
+import { utteranceKey } from './utterance';
 
 // With stopgap audio at hand, a tap does not wait long for a better voice.
 const BETTER_VOICE_WAIT_MS = 1500;
 
-export type Clip = { uri: string; isStopgap: boolean };
+type Clip = { uri: string; isStopgap: boolean };
 export type GetClip = (
   part: Utterance,
   options: { signal: AbortSignal; background?: boolean },
@@ -17,7 +18,7 @@ export type GetClip = (
 /** Gets audio from the device, or else from the server. Stopgap audio is asked for again each time. */
 export function createClipSource(api: Api, store: ClipStore): GetClip {
   return async (part, { signal, background }) => {
-    const key = await digestStringAsync(CryptoDigestAlgorithm.SHA256, `${part.lang} ${part.text}`);
+    const key = await digestStringAsync(CryptoDigestAlgorithm.SHA256, utteranceKey(part));
     const nameOf = (isStopgap: boolean) => `${key}${isStopgap ? '-stopgap' : ''}.wav`;
 
     async function find(isStopgap: boolean): Promise<Clip | null> {

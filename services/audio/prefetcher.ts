@@ -2,6 +2,7 @@ import type { Utterance } from '@wordwren/core';
 import { Mutex } from 'async-mutex';
 
 import type { GetClip } from './clips';
+import { utteranceKey } from './utterance';
 
 const BETTER_VOICE_DELAYS_MS = [30_000, 120_000, 600_000];
 
@@ -18,7 +19,7 @@ export function createPrefetcher(getClip: GetClip): Prefetcher {
     signal: AbortSignal,
     [delay, ...laterDelays]: number[],
   ): Promise<void> {
-    const key = `${part.lang} ${part.text}`;
+    const key = utteranceKey(part);
     if (waiting.has(key)) return;
     waiting.add(key);
     const clip = await queue.runExclusive(() =>

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { DEFAULT_PROFILE, type Profile } from '@wordwren/core';
+import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 
 import {
@@ -16,6 +15,7 @@ import { createDependencies, type Dependencies } from '../../server/src/dependen
 import { listen } from '../../server/src/http/listen';
 import { openInfrastructure, type Infrastructure } from '../../server/src/infrastructure';
 import { readSettings } from '../../server/src/settings';
+import { newEmail } from './accounts';
 import { createScratchFolder } from './scratch-folder';
 import { createTestClock } from './test-clock';
 
@@ -79,7 +79,7 @@ export function callersOf({ db, clock }: Infrastructure, port: number) {
     ...profile
   }: Partial<Profile> & { isPro?: boolean } = {}) {
     const account = {
-      email: `${randomUUID().slice(0, 8)}@example.com`,
+      email: newEmail(),
       passwordHash: null,
       profile: { ...DEFAULT_PROFILE, ...profile },
     };

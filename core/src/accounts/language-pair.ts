@@ -1,6 +1,4 @@
-import type { Profile } from '../profile';
-
-export type ProfileLanguages = Pick<Profile, 'nativeLang' | 'targetLang'>;
+import type { ProfileLanguages } from '../profile';
 
 /** Nobody learns their own language, so picking the other side's swaps the two. */
 export function changeProfileLanguage(

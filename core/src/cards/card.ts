@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { genderSchema } from '../dictionary';
+import { idSchema, momentSchema, stampSchema } from '../fields';
 import { languageSchema } from '../languages';
 import type { LocalDate } from '../local-date';
-import { MAX_TEXT_LENGTH, userText } from '../text';
+import { MAX_TEXT_LENGTH, MAX_TRANSLATION_LENGTH, userText } from '../text';
 import { dueSchema } from './due';
-import { idSchema, MAX_TRANSLATION_LENGTH, momentSchema, stampSchema } from './fields';
 import { NEW_SCHEDULE, scheduleSchema, type CardStatus } from './schedule';
 
 export const MAX_FRONT_LENGTH = MAX_TEXT_LENGTH;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { idSchema, momentSchema, stampSchema } from '../fields';
 import { userText } from '../text';
-import { idSchema, momentSchema, stampSchema } from './fields';
 
 export const MAX_DECK_NAME_LENGTH = 50;
 

@@ -1,9 +1,7 @@
 import type { Gender } from '../dictionary';
 import type { Language } from '../languages';
-import type { Profile } from '../profile';
+import type { ProfileLanguages } from '../profile';
 import type { CardText } from './card';
-
-type Learner = Pick<Profile, 'nativeLang' | 'targetLang'>;
 
 export type CardSide = {
   text: string;
@@ -20,7 +18,7 @@ export type CardDraft = { front: CardSide; back: CardSide };
 export function studiedLanguage(
   frontLang: Language,
   backLang: Language,
-  { nativeLang, targetLang }: Learner,
+  { nativeLang, targetLang }: ProfileLanguages,
 ): Language {
   if (frontLang === targetLang || backLang === targetLang) return targetLang;
   return frontLang === nativeLang ? backLang : frontLang;
@@ -31,7 +29,7 @@ export function studiedText({ front, back, frontLang, lang }: CardText): string 
   return lang === frontLang ? front : back;
 }
 
-export function toCardText({ front, back }: CardDraft, learner: Learner): CardText {
+export function toCardText({ front, back }: CardDraft, learner: ProfileLanguages): CardText {
   const lang = studiedLanguage(front.lang, back.lang, learner);
   const [studied, known] = lang === front.lang ? [front, back] : [back, front];
   return {

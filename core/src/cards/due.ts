@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
+import { momentSchema } from '../fields';
 import { localDateSchema, toLocalDate } from '../local-date';
-import { momentSchema } from './fields';
 
 export const NEW_CARDS_PER_DAY = 20;
 

@@ -1,7 +1,7 @@
 import type { Language } from '../languages';
+import { matchKey, visibleForm } from '../text-keys';
 import type { CardText } from './card';
 import { hasMeaning } from './meanings';
-import { matchKey, visibleForm } from './text-keys';
 
 type DuplicateVerdict = 'same' | 'similar' | 'different';
 

@@ -3,8 +3,6 @@ export * from './deck';
 export * from './draft';
 export * from './due';
 export * from './duplicates';
-export * from './history';
 export * from './meanings';
 export * from './review-log';
 export * from './schedule';
-export * from './text-keys';

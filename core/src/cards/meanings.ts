@@ -1,7 +1,7 @@
 import type { Language } from '../languages';
 import { codePointCount } from '../text';
+import { matchKey } from '../text-keys';
 import { MAX_BACK_LENGTH } from './card';
-import { matchKey } from './text-keys';
 
 type Back = { back: string; backLang?: Language };
 

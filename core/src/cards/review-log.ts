@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { idSchema, momentSchema } from '../fields';
 import { localDateSchema } from '../local-date';
-import { idSchema, momentSchema } from './fields';
 import { GRADES, scheduleSchema } from './schedule';
 
 export const reviewLogSchema = z.object({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '../cards/fields';
 import type { Contract } from '../contract';
 import { spanSchema } from '../dictionary';
+import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { LEVELS } from '../profile';
 
@@ -10,7 +10,6 @@ export const QUESTIONS_PER_SET = 3;
 export const OPTIONS_PER_QUESTION = 4;
 
 const questionSchema = z.object({ prompt: z.string(), options: z.array(z.string()) });
-export type ListeningQuestion = z.infer<typeof questionSchema>;
 
 const listeningSetSchema = z.object({
   id: idSchema,

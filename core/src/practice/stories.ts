@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '../cards/fields';
 import { nothing, type Contract } from '../contract';
 import { spanSchema } from '../dictionary';
+import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { LEVELS } from '../profile';
 import { userText } from '../text';

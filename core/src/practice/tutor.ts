@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema } from '../cards/fields';
 import { nothing, type Contract } from '../contract';
+import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { userText } from '../text';
 

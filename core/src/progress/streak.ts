@@ -15,7 +15,7 @@ export const streakSchema = z.object({
   lastActiveDate: localDateSchema.nullable(),
   freezesLeft: z.int(),
 });
-export type Streak = z.infer<typeof streakSchema>;
+type Streak = z.infer<typeof streakSchema>;
 
 function afterActiveDay(streak: Streak, date: LocalDate): Streak {
   const current = streak.current + 1;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '../cards/fields';
 import type { Contract } from '../contract';
 import { spanSchema } from '../dictionary';
+import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { userText } from '../text';
 import { MAX_RECORDING_BYTES } from '../translation';

@@ -1,5 +1,5 @@
-import { matchKey } from '../cards';
 import { writesSpaces, type Language } from '../languages';
+import { matchKey } from '../text-keys';
 import { align } from './align';
 
 export const PASSING_SCORE = 70;

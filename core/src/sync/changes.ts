@@ -1,13 +1,8 @@
 import { z } from 'zod';
 
-import {
-  cardTextSchema,
-  deckNameSchema,
-  historyEntrySchema,
-  reviewLogSchema,
-  reviewStateSchema,
-} from '../cards';
-import { idSchema as id, momentSchema, stampSchema as stamp } from '../cards/fields';
+import { cardTextSchema, deckNameSchema, reviewLogSchema, reviewStateSchema } from '../cards';
+import { idSchema as id, momentSchema, stampSchema as stamp } from '../fields';
+import { historyEntrySchema } from '../history';
 import { localDateSchema } from '../local-date';
 import { profileSchema } from '../profile';
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { deckSchema, historyEntrySchema, reviewLogSchema, storedCardSchema } from '../cards';
-import { idSchema, stampSchema } from '../cards/fields';
+import { deckSchema, reviewLogSchema, storedCardSchema } from '../cards';
 import type { Contract } from '../contract';
+import { idSchema, stampSchema } from '../fields';
+import { historyEntrySchema } from '../history';
 import { receivedProfileSchema } from '../profile';
 
 export const MAX_SYNC_CHANGES = 500;

@@ -17,7 +17,7 @@ export const warningSchema = z.enum([
 ]);
 export type TranslationWarning = z.infer<typeof warningSchema>;
 
-export const translationSchema = z.object({
+const translationSchema = z.object({
   translatedText: z.string(),
   origin: z.enum([
     'starter',

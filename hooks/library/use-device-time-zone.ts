@@ -3,21 +3,11 @@ import { profileSchema } from '@wordwren/core';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
 
-import { readProfile } from '@/db/profile';
 import { useSessionStore } from '@/stores/session-store';
-import { patchProfile, useSettingsStore } from '@/stores/settings-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { useOpenLibrary } from './use-database';
-import { useLibraryQuery } from './use-library-query';
 import { useUpdateProfile } from './use-update-profile';
-
-/** Brings what other devices changed into the profile that screens read. */
-export function usePulledProfile(): void {
-  const { data: stored } = useLibraryQuery(['profile'], readProfile);
-  useEffect(() => {
-    if (stored) patchProfile(stored);
-  }, [stored]);
-}
 
 /**
  * Gives the profile this device's zone on sign-in and on return to the app. A pulled zone is left

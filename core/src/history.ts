@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { languageSchema } from '../languages';
-import { MAX_TEXT_LENGTH, userText } from '../text';
-import { warningSchema } from '../translation';
-import { idSchema, MAX_TRANSLATION_LENGTH, momentSchema, stampSchema } from './fields';
+import { idSchema, momentSchema, stampSchema } from './fields';
+import { languageSchema } from './languages';
+import { MAX_TEXT_LENGTH, MAX_TRANSLATION_LENGTH, userText } from './text';
 import { searchForm } from './text-keys';
+import { warningSchema } from './translation';
 
-const TYPING_PAUSE_MS = 30_000;
+const SAME_RUN_MS = 30_000;
 
 export const historyDraftSchema = z.object({
   sourceLang: languageSchema,
@@ -40,7 +40,7 @@ export function typingStep(
     draft.inputMode === 'text' &&
     entry.sourceLang === draft.sourceLang &&
     entry.targetLang === draft.targetLang &&
-    Math.abs(now.getTime() - Date.parse(entry.createdAt)) <= TYPING_PAUSE_MS;
+    Math.abs(now.getTime() - Date.parse(entry.createdAt)) <= SAME_RUN_MS;
   if (!isSameRun) return null;
 
   const before = searchForm(entry.sourceText);

@@ -1,10 +1,5 @@
 import { z } from 'zod';
 
-import { MAX_TEXT_LENGTH } from '../text';
-
-/** A translation from Chinese can be several times as long as its source. */
-export const MAX_TRANSLATION_LENGTH = 8 * MAX_TEXT_LENGTH;
-
 export const idSchema = z.uuid().toLowerCase();
 
 export const momentSchema = z.iso

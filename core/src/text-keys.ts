@@ -1,4 +1,4 @@
-import type { Language } from '../languages';
+import type { Language } from './languages';
 
 // NFKC on the whole text would also flatten superscripts, which carry meaning.
 const WIDTH_AND_PRESENTATION_FORMS = /[\uFB00-\uFDFF\uFE70-\uFEFC\uFF01-\uFFEE]+/g;

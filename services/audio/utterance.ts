@@ -1,13 +1,11 @@
-import type { Language } from '../languages';
+import { hasSomethingToSay, type Utterance } from '@wordwren/core';
 
 // Shorter text is made quickly enough, and sounds better in one breath.
 const SPLIT_FROM_LENGTH = 120;
 const SENTENCE_BREAK = /(?<=[.!?…])\s+(?=[^\s\p{Ll}])|(?<=[。！？؟।۔])|\n/u;
 
-export type Utterance = { text: string; lang: Language };
-
-export function hasSomethingToSay(text: string): boolean {
-  return /[\p{L}\p{N}]/u.test(text);
+export function utteranceKey({ text, lang }: Utterance): string {
+  return `${lang} ${text}`;
 }
 
 /** The pieces that are fetched and played in turn, so that long text starts after one sentence. */
