@@ -4,12 +4,12 @@ import { wordOfDay } from '../../server/src/dictionary/starter/word-of-day';
 import { earnersOf } from '../support/progress-server';
 import { createStudyingDevice } from '../support/studying-device';
 import { button, expect, expectAccessible, openApp, openTab, test } from './support/fixtures';
+import { streakOf } from './support/practice';
 import { shareClock } from './support/shared-clock';
 
 const TODAY = '2027-06-09';
 const NOON = `${TODAY}T12:00Z`;
 
-const streakOf = (page, days: number) => button(page, `${days}-day streak. Open achievements`);
 const spanishWord = (date: string) => wordOfDay(date, { lang: 'es', targetLang: 'en' });
 
 /** An account that has reviewed one card on each of the last `days` days, up to today. */

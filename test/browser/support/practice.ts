@@ -28,3 +28,7 @@ export function shownText(page: Page, text: string | RegExp) {
 export function loseNextReply(page: Page, path: string) {
   return page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }
+
+export function streakOf(page: Page, days: number) {
+  return button(page, `${days}-day streak. Open achievements`);
+}
