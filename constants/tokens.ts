@@ -11,6 +11,7 @@ export const SIZE = {
 } as const;
 export const DURATION = { quick: 140, normal: 240, slow: 420 } as const;
 export const DISABLED_OPACITY = 0.45;
+export const MAX_FONT_SCALE = 2;
 
 /** The names under which Nunito's weights are loaded. */
 export const FONTS = {

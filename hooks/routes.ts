@@ -4,14 +4,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Language } from '@wordwren/core';
+import type { InputMode, Language, Scenario } from '@wordwren/core';
 
 /** Text that another screen sends to Translate. */
 export type TranslateRequest = {
   text: string;
   sourceLang: Language;
   targetLang: Language;
-  inputMode: 'text' | 'voice' | 'camera';
+  inputMode: InputMode;
 };
 
 export type TabRoutes = {
@@ -36,7 +36,7 @@ export type StackRoutes = {
   /** Every deck, unless one is named. */
   Review: { deckId: string } | undefined;
   Tutor: undefined;
-  Conversation: { conversationId: string; scenario: 'cafe' | 'hotel' | 'free-talk' };
+  Conversation: { conversationId: string; scenario: Scenario };
   Listening: undefined;
   Stories: undefined;
   Story: { storyId: string };

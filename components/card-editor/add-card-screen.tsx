@@ -1,8 +1,7 @@
 import type { CardText } from '@wordwren/core';
-import { StyleSheet } from 'react-native';
 
 import { GoneScreen } from '@/components/decks/gone-screen';
-import { LanguageSelect, Loaded, RoundButton, Row } from '@/components/ui';
+import { LanguagePairRow, Loaded } from '@/components/ui';
 import { useBlankCard } from '@/hooks/card-editor/use-blank-card';
 import { useCardForm } from '@/hooks/card-editor/use-card-form';
 import { useCardLanguages } from '@/hooks/card-editor/use-card-languages';
@@ -31,7 +30,7 @@ function NewCard({ deckId, blank }: Props) {
   const deck = useDeck(deckId);
   const form = useCardForm(blank);
   const guard = useLeaveGuard(form);
-  const { frontLang, backLang, choose } = useCardLanguages(form);
+  const { pair, pick, swap } = useCardLanguages(form);
   const isSuggested = useSuggestedBack(form);
   const saveToDeck = useSaveToDeck(guard.leave);
 
@@ -44,29 +43,7 @@ function NewCard({ deckId, blank }: Props) {
       backHint={isSuggested ? text.suggested : undefined}
       onSave={(card) => deck && saveToDeck(card, deck)}
     >
-      <Row gap="sm">
-        <LanguageSelect
-          label={text.frontLanguage}
-          value={frontLang}
-          onChange={(lang) => choose(lang, backLang)}
-          style={styles.language}
-        />
-        <RoundButton
-          icon="swap-horizontal"
-          label={text.swap}
-          onPress={() => choose(backLang, frontLang)}
-        />
-        <LanguageSelect
-          label={text.backLanguage}
-          value={backLang}
-          onChange={(lang) => choose(frontLang, lang)}
-          style={styles.language}
-        />
-      </Row>
+      <LanguagePairRow pair={pair} labels={text.pair} onPick={pick} onSwap={swap} />
     </CardEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  language: { flex: 1 },
-});

@@ -37,8 +37,14 @@ export function CardEditor({ title, form, guard, onSave, backHint, children }: P
       <FormField {...side} name="front" label={text.front} lang={frontLang} />
       <FormField {...side} name="back" label={text.back} lang={backLang} hint={backHint} />
       {scriptOf(lang) !== 'Latn' && <FormField {...extra} name="reading" label={text.reading} />}
-      <FormField {...extra} name="exampleSource" label={text.example} lang={lang} />
-      <FormField {...extra} name="exampleTarget" label={text.exampleMeaning} lang={knownLang} />
+      <FormField {...extra} multiline name="exampleSource" label={text.example} lang={lang} />
+      <FormField
+        {...extra}
+        multiline
+        name="exampleTarget"
+        label={text.exampleMeaning}
+        lang={knownLang}
+      />
       {guard.isAsking && (
         <ConfirmSheet
           title={text.unsaved}

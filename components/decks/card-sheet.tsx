@@ -1,8 +1,9 @@
 import type { Card } from '@wordwren/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CardAnswer } from '@/components/review/card-answer';
-import { Button, ConfirmSheet, Loaded, Panel, Sheet } from '@/components/ui';
+import { Button, ConfirmSheet, Loaded, Panel, Row, Sheet } from '@/components/ui';
 import { useCard } from '@/hooks/decks/use-card';
 import { useDeleteCard, useMoveCard } from '@/hooks/decks/use-card-actions';
 import { useDecks } from '@/hooks/decks/use-decks';
@@ -62,26 +63,35 @@ function CardTasks({ card, onClose }: { card: Card; onClose: () => void }) {
     <Sheet title={text.title} onClose={onClose}>
       <Panel fill="wash">
         <CardStanding card={card} />
-        <CardAnswer card={card} />
+        <CardAnswer card={card} compact />
       </Panel>
-      <Button
-        tone="plain"
-        icon="pencil"
-        label={text.edit}
-        onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
-      />
-      <Button
-        tone="plain"
-        icon="albums-outline"
-        label={text.move}
-        onPress={() => setTask('move')}
-      />
-      <Button
-        tone="plain"
-        icon="trash-outline"
-        label={text.delete}
-        onPress={() => setTask('delete')}
-      />
+      <Row wrap gap="sm">
+        <Button
+          tone="plain"
+          label={common.edit}
+          spokenLabel={text.edit}
+          onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
+          style={styles.task}
+        />
+        <Button
+          tone="plain"
+          label={common.move}
+          spokenLabel={text.move}
+          onPress={() => setTask('move')}
+          style={styles.task}
+        />
+        <Button
+          tone="plain"
+          label={common.delete}
+          spokenLabel={text.delete}
+          onPress={() => setTask('delete')}
+          style={styles.task}
+        />
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  task: { flexGrow: 1, minWidth: '30%' },
+});

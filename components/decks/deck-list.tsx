@@ -5,6 +5,7 @@ import { SyncStatusLine } from '@/components/sync/sync-status-line';
 import { Column, screenContentStyle } from '@/components/ui';
 import type { DeckSummary } from '@/db/deck-list';
 import { useDueCounts } from '@/hooks/decks/use-due-counts';
+import { useSyncStatus } from '@/hooks/library/use-sync-status';
 import { useAppNavigation } from '@/hooks/routes';
 import { useText } from '@/hooks/use-text';
 
@@ -17,6 +18,7 @@ export function DeckList({ decks, empty }: Props) {
   const { reviewAll } = useText().decks;
   const navigation = useAppNavigation();
   const { data: counts } = useDueCounts();
+  const isFirstSync = useSyncStatus()?.phase === 'firstSync';
   const cardCount = decks.reduce((sum, deck) => sum + deck.cardCount, 0);
   const favoritesFirst = [...decks].sort((a, b) => Number(b.isFavorite) - Number(a.isFavorite));
 
@@ -38,7 +40,7 @@ export function DeckList({ decks, empty }: Props) {
           <SyncStatusLine />
         </Column>
       }
-      ListEmptyComponent={empty}
+      ListEmptyComponent={isFirstSync ? null : empty}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { ListRow, Pill, RoundButton } from '@/components/ui';
+import { AppText, ListRow, RoundButton, Row } from '@/components/ui';
 import type { DeckSummary } from '@/db/deck-list';
 import { useToggleFavorite } from '@/hooks/decks/use-deck-actions';
 import { useAppNavigation } from '@/hooks/routes';
@@ -17,14 +17,8 @@ export function DeckRow({ deck }: Props) {
   return (
     <ListRow
       title={name}
-      subtitle={text.cardCount(deck.cardCount)}
       numberOfLines={2}
       leading={<DeckTile deck={deck} />}
-      trailing={
-        deck.dueCount > 0 && (
-          <Pill label={text.dueBadge(deck.dueCount)} fill="reward" colour="onReward" />
-        )
-      }
       actions={
         <RoundButton
           bare
@@ -35,6 +29,17 @@ export function DeckRow({ deck }: Props) {
         />
       }
       onPress={() => navigation.navigate('Deck', { deckId: deck.id })}
-    />
+    >
+      <Row wrap gap="sm">
+        <AppText variant="caption" colour="muted">
+          {text.cardCount(deck.cardCount)}
+        </AppText>
+        {deck.dueCount > 0 && (
+          <AppText variant="label" colour="accent">
+            {text.dueBadge(deck.dueCount)}
+          </AppText>
+        )}
+      </Row>
+    </ListRow>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Column, Panel, ProgressRing, Row } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useDueCounts } from '@/hooks/decks/use-due-counts';
+import { useSyncStatus } from '@/hooks/library/use-sync-status';
 import { useAppNavigation, useOpenTab } from '@/hooks/routes';
 import { useHasAccount } from '@/hooks/use-has-account';
 import { useProfile } from '@/hooks/use-profile';
@@ -16,13 +17,15 @@ export function TodayPanel({ todayXp }: Props) {
   const { home, decks } = useText();
   const { dailyGoalXp } = useProfile();
   const { data: due } = useDueCounts();
+  const hasAllCards = useSyncStatus()?.firstSyncProgress === null;
+  const isCountKnown = due !== undefined && (hasAllCards || due.dueCount > 0);
 
   return (
     <Panel fill="primary" style={styles.panel}>
       <Row>
         <Column grow gap="none">
           <AppText variant="headline" colour="onFill">
-            {due ? home.cardsDue(due.dueCount) : home.today}
+            {isCountKnown ? home.cardsDue(due.dueCount) : home.today}
           </AppText>
           <AppText colour="onFill">{home.xpToday(todayXp, dailyGoalXp)}</AppText>
           {due && due.newWaiting > 0 && (

@@ -16,9 +16,10 @@ type Props = {
   result: Result;
   /** The text as it was typed or tapped. */
   lookedUp: string;
+  isOutdated?: boolean;
 };
 
-export function ResultPanel({ result, lookedUp }: Props) {
+export function ResultPanel({ result, lookedUp, isOutdated }: Props) {
   const { languages, lookup, save } = useText();
   const copy = useCopy();
   const { draft, origin, warnings, words, viaEnglish } = result;
@@ -61,7 +62,7 @@ export function ResultPanel({ result, lookedUp }: Props) {
           </AppText>
         </Row>
       ))}
-      <SaveBar draft={draft} warnings={warnings} />
+      <SaveBar draft={draft} warnings={warnings} disabled={isOutdated} />
     </Panel>
   );
 }

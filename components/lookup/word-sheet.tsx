@@ -1,4 +1,4 @@
-import { AppText, Notice, Sheet } from '@/components/ui';
+import { FittedText, Notice, Sheet } from '@/components/ui';
 import { useAnswer, type Answer } from '@/hooks/lookup/use-answer';
 import { useMeanings } from '@/hooks/lookup/use-meanings';
 import { useOpenWord } from '@/hooks/lookup/use-open-word';
@@ -35,9 +35,7 @@ function WordDetails({ word }: { word: TappedWord }) {
   return (
     <>
       <Headword side={side} buttons={<ListenButtons text={side.text} lang={side.lang} />}>
-        <AppText variant="headline" lang={side.lang}>
-          {side.text}
-        </AppText>
+        <FittedText text={side.text} lang={side.lang} largest="headline" />
       </Headword>
       {result ? <ResultPanel result={result} lookedUp={side.text} /> : <NoResult answer={answer} />}
       <SenseList meanings={meanings} />

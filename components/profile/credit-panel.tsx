@@ -10,7 +10,7 @@ export function CreditPanel({ purpose, name, authors, url, licence, licenceUrl }
   const open = useAction((address: string) => Linking.openURL(address)).run;
   return (
     <ListRow title={purpose} subtitle={authors}>
-      <Row wrap gap="sm">
+      <Row wrap gap="xs">
         <Pill label={name} icon="open-outline" onPress={() => open(url)} />
         <Pill label={licence} icon="document-text-outline" onPress={() => open(licenceUrl)} />
       </Row>

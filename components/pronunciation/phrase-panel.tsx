@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { PlayButton } from '@/components/audio/play-button';
-import { AppText, Column, Eyebrow, Panel, Row } from '@/components/ui';
+import { AppText, Column, Eyebrow, FittedText, Panel, Row } from '@/components/ui';
 import type { SourcedPhrase } from '@/hooks/pronunciation/use-phrases';
 import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
@@ -24,7 +24,7 @@ export function PhrasePanel({ phrase, lang, mismatches }: Props) {
         <PlayButton text={text} lang={lang} slow />
         <PlayButton text={text} lang={lang} />
       </Row>
-      <AppText variant="headline" lang={lang}>
+      <FittedText text={text} lang={lang} largest="headline">
         {text.slice(0, mismatches[0]?.[0])}
         {mismatches.map(([start, end], index) => (
           <Fragment key={start}>
@@ -32,15 +32,18 @@ export function PhrasePanel({ phrase, lang, mismatches }: Props) {
             {text.slice(end, mismatches[index + 1]?.[0])}
           </Fragment>
         ))}
-      </AppText>
+      </FittedText>
       {phrase.reading ? <AppText>{phrase.reading}</AppText> : null}
       <AppText colour="muted" lang={phrase.meaningLang}>
         {phrase.meaning}
       </AppText>
       {mismatches.length > 0 && (
-        <AppText variant="label" colour="again">
-          {`${mismatched}: ${mismatches.map((span) => text.slice(...span)).join(', ')}`}
-        </AppText>
+        <Column gap="none">
+          <Eyebrow>{mismatched}</Eyebrow>
+          <AppText variant="label" colour="again" lang={lang}>
+            {mismatches.map((span) => text.slice(...span)).join(' · ')}
+          </AppText>
+        </Column>
       )}
     </Panel>
   );

@@ -1,5 +1,5 @@
 import { PracticeScreen } from '@/components/pro/practice-screen';
-import { Button, EmptyState, Loaded } from '@/components/ui';
+import { EmptyState, Loaded } from '@/components/ui';
 import { usePhrases } from '@/hooks/pronunciation/use-phrases';
 import { useLanguageSupport } from '@/hooks/use-language-support';
 import { useProfile } from '@/hooks/use-profile';
@@ -14,14 +14,12 @@ export function PronunciationScreen() {
   const isHeard = useLanguageSupport(targetLang).voiceInput;
 
   return (
-    <PracticeScreen
-      title={text.title}
-      needsPro
-      footer={isHeard && <Button tone="plain" label={text.next} onPress={next} />}
-    >
+    <PracticeScreen title={text.title} needsPro scrolls={false}>
       {isHeard ? (
         <Loaded query={current}>
-          {(phrase) => <PhraseDrill key={phrase.text} phrase={phrase} lang={targetLang} />}
+          {(phrase) => (
+            <PhraseDrill key={phrase.text} phrase={phrase} lang={targetLang} onNext={next} />
+          )}
         </Loaded>
       ) : (
         <EmptyState title={text.unheardLanguage(languages[targetLang])} />

@@ -2,26 +2,29 @@ import { studiedText, type Card } from '@wordwren/core';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayButton } from '@/components/audio/play-button';
-import { AppText, Column } from '@/components/ui';
+import { AppText, Column, FittedText } from '@/components/ui';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
 
-import { CardSideText } from './card-side-text';
-
 type Props = { card: Card };
 
 /** Both sides, with the studied one's gender, reading, audio and example. */
-export function CardAnswer({ card }: Props) {
+export function CardAnswer({ card, compact }: Props & { compact: boolean }) {
   const { divider } = usePalette();
   const studiesFront = card.lang === card.frontLang;
 
   return (
-    <Column gap="lg" style={styles.answer}>
-      <CardSideText text={card.front} lang={card.frontLang} />
+    <Column gap={compact ? 'md' : 'lg'}>
+      <FittedText text={card.front} lang={card.frontLang} largest="title" centred />
       {studiesFront && <StudyAids card={card} />}
       <View style={[styles.rule, { borderColor: divider }]} />
-      <CardSideText text={card.back} lang={card.backLang} prominent />
+      <FittedText
+        text={card.back}
+        lang={card.backLang}
+        largest={compact ? 'headline' : 'display'}
+        centred
+      />
       {!studiesFront && <StudyAids card={card} />}
       {card.exampleSource ? (
         <Column gap="xs">
@@ -58,7 +61,6 @@ function StudyAids({ card }: Props) {
 }
 
 const styles = StyleSheet.create({
-  answer: { paddingVertical: SPACE.xl },
   rule: { alignSelf: 'center', width: '60%', borderWidth: 1, borderStyle: 'dashed' },
   aids: { alignItems: 'center' },
   notes: { marginTop: -SPACE.md },

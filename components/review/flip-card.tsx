@@ -3,10 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { FittedText } from '@/components/ui';
 import { DURATION, SPACE } from '@/constants/tokens';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { CardAnswer } from './card-answer';
-import { CardSideText } from './card-side-text';
 import { LargeCard } from './large-card';
 
 const PERSPECTIVE = 1400;
@@ -14,6 +16,8 @@ const PERSPECTIVE = 1400;
 type Props = { card: Card; isRevealed: boolean; onReveal: () => void; corner?: ReactNode };
 
 export function FlipCard({ card, isRevealed, onReveal, corner }: Props) {
+  const isShortScreen = useIsShortScreen();
+  const hasTurned = useDebounced(isRevealed, DURATION.slow);
   const degrees = useSharedValue(0);
   const frontTurn = useAnimatedStyle(() => turnedBy(degrees.get()));
   const backTurn = useAnimatedStyle(() => turnedBy(degrees.get() - 180));
@@ -30,19 +34,26 @@ export function FlipCard({ card, isRevealed, onReveal, corner }: Props) {
       </View>
       {/* Without a view of their own, iOS turns the faces through the card underneath. */}
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View aria-hidden={isRevealed} style={[styles.face, frontTurn]}>
-          <LargeCard>
-            {!isRevealed && (
-              <Pressable role="button" onPress={onReveal} style={styles.question}>
-                <CardSideText text={card.front} lang={card.frontLang} prominent />
+        {!hasTurned && (
+          <Animated.View style={[styles.face, frontTurn]}>
+            <LargeCard>
+              <Pressable
+                role="button"
+                disabled={isRevealed}
+                onPress={onReveal}
+                style={styles.question}
+              >
+                <FittedText text={card.front} lang={card.frontLang} largest="display" centred />
               </Pressable>
-            )}
-          </LargeCard>
-        </Animated.View>
+            </LargeCard>
+          </Animated.View>
+        )}
         {isRevealed && (
           <Animated.View style={[styles.face, backTurn]}>
             <LargeCard corner={corner}>
-              <CardAnswer card={card} />
+              <View style={styles.clearOfCorner}>
+                <CardAnswer card={card} compact={isShortScreen} />
+              </View>
             </LargeCard>
           </Animated.View>
         )}
@@ -53,19 +64,15 @@ export function FlipCard({ card, isRevealed, onReveal, corner }: Props) {
 
 function turnedBy(degrees: number) {
   'worklet';
-  return { transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees}deg` }] };
+  // `backfaceVisibility` would not hide what scrolls inside a face.
+  const opacity = Math.abs(degrees) < 90 ? 1 : 0;
+  return { opacity, transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees}deg` }] };
 }
 
 const styles = StyleSheet.create({
   pile: { flex: 1 },
   underneath: { flex: 1, marginTop: SPACE.sm },
-  face: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: SPACE.sm,
-    backfaceVisibility: 'hidden',
-  },
+  face: { position: 'absolute', top: 0, left: 0, right: 0, bottom: SPACE.sm },
+  clearOfCorner: { paddingVertical: SPACE.xxl },
   question: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -12,9 +12,10 @@ import {
   Row,
   Wren,
 } from '@/components/ui';
-import { SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import type { Grading } from '@/db/grades';
 import { useReviewSummary } from '@/hooks/review/use-review-summary';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useText } from '@/hooks/use-text';
 
 import { ForecastChart } from './forecast-chart';
@@ -35,24 +36,26 @@ export function ReviewSummary({ deckId, gradings, corner, onPractise, onDone }: 
     review: { summary: text },
   } = useText();
   const { missed, rememberedShare, xp, streak, forecast } = useReviewSummary(deckId, gradings);
+  const isShortScreen = useIsShortScreen();
+  const variant = isShortScreen ? 'title' : 'headline';
 
   return (
     <ReviewField>
       <LargeCard corner={corner}>
         <Column gap="lg" style={styles.content}>
           <Column gap="lg" style={styles.result}>
-            <Wren size={96} />
-            <AppText role="heading" variant="headline" centred>
+            {!isShortScreen && <Wren size={96} />}
+            <AppText role="heading" variant={variant} centred>
               {deckId ? text.deckDone : text.dayDone}
             </AppText>
             <ProgressRing
               fraction={rememberedShare}
               label={text.remembered}
-              size={126}
+              size={isShortScreen ? 96 : 126}
               colour="success"
             >
               <AppText
-                variant="headline"
+                variant={variant}
                 maxFontSizeMultiplier={1}
               >{`${Math.round(rememberedShare * 100)}%`}</AppText>
             </ProgressRing>
@@ -98,7 +101,7 @@ function Figure({ value, label }: { value: string; label: string }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
-  result: { alignItems: 'center' },
+  result: { alignItems: 'center', paddingHorizontal: SIZE.touch },
   figures: { alignItems: 'stretch' },
   figure: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: SPACE.xs },
   buttons: { gap: SPACE.md },

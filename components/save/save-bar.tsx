@@ -7,17 +7,22 @@ import { useText } from '@/hooks/use-text';
 
 import { SavedLine } from './saved-line';
 
-type Props = { draft: CardDraft; warnings?: TranslationWarning[] };
+type Props = { draft: CardDraft; warnings?: TranslationWarning[]; disabled?: boolean };
 
 /** "Save as card", and beside it the bookmark that names a deck and saves there in one tap. */
-export function SaveBar({ draft, warnings }: Props) {
+export function SaveBar({ draft, warnings, disabled }: Props) {
   const { common, save: text } = useText();
   const { deckName, isSaved, tapCount, chooseDeck, saveInOneTap } = useSaveDraft(draft, warnings);
 
   return (
     <Column gap="sm">
       <Row gap="sm">
-        <Button label={text.saveAsCard} onPress={chooseDeck} style={styles.choose} />
+        <Button
+          label={text.saveAsCard}
+          disabled={disabled}
+          onPress={chooseDeck}
+          style={styles.choose}
+        />
         <DoubleTapGuard after={tapCount} style={styles.bookmark}>
           <Button
             tone="plain"
@@ -25,6 +30,7 @@ export function SaveBar({ draft, warnings }: Props) {
             label={deckName ?? common.save}
             spokenLabel={deckName && text.chooser.confirm(deckName)}
             numberOfLines={1}
+            disabled={disabled}
             onPress={saveInOneTap}
           />
         </DoubleTapGuard>

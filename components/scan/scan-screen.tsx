@@ -10,7 +10,7 @@ import { Viewfinder } from './viewfinder';
 
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
   const { sourceLang, targetLang } = route.params;
-  const { scan, languages, translate } = useText();
+  const { common, scan, languages } = useText();
   const photo = usePhoto();
   const openTab = useOpenTab();
   const canSwap = useLanguageSupport(targetLang).scan;
@@ -28,7 +28,9 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>) {
               {scan.direction(languages[sourceLang], languages[targetLang])}
             </AppText>
           </Column>
-          {canSwap && <RoundButton icon="swap-horizontal" label={translate.swap} onPress={swap} />}
+          {canSwap && (
+            <RoundButton icon="swap-horizontal" label={common.swapLanguages} onPress={swap} />
+          )}
         </Row>
         {photo.uri ? (
           <ScanResult

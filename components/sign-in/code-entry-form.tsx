@@ -1,11 +1,10 @@
 import { CODE_DIGITS, CODE_MINUTES } from '@wordwren/core';
 
-import { Button, FormField } from '@/components/ui';
+import { Button, FormField, TextLink } from '@/components/ui';
 import { useCodeEntryForm } from '@/hooks/sign-in/use-code-entry-form';
 import { useText } from '@/hooks/use-text';
 
 import { PasswordField } from './credential-fields';
-import { TextLink } from './text-link';
 import { WrenGreeting } from './wren-greeting';
 
 type Props = { email: string; onAskAgain: () => void };

@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH } from '@wordwren/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui';
+import { Button, TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/routes';
 import { usePasswordForm, type SignInMode } from '@/hooks/sign-in/use-password-form';
 import { useHasAccount } from '@/hooks/use-has-account';
@@ -10,7 +10,6 @@ import { useText } from '@/hooks/use-text';
 
 import { EmailField, PasswordField } from './credential-fields';
 import { ModeSwitch } from './mode-switch';
-import { TextLink } from './text-link';
 
 type Props = { offersCode: boolean };
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Notice, Row, Screen, TitleBar } from '@/components/ui';
+import { Notice, Row, Screen, TextLink, TitleBar } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useOpenPrivacyPage } from '@/hooks/account/use-open-privacy-page';
 import type { ScreenProps } from '@/hooks/routes';
@@ -11,7 +11,6 @@ import { useText } from '@/hooks/use-text';
 
 import { PasswordForm } from './password-form';
 import { PlatformButton } from './platform-button';
-import { TextLink } from './text-link';
 import { WrenGreeting } from './wren-greeting';
 
 export function SignInScreen({ route }: ScreenProps<'SignIn'>) {

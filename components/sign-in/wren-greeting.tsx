@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Wren } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 type Props = {
   title: string;
@@ -11,10 +12,13 @@ type Props = {
 };
 
 export function WrenGreeting({ title, message, compact }: Props) {
+  const isShortScreen = useIsShortScreen();
+  const isSmall = compact || isShortScreen;
+  const hasRoomForWren = !(compact && isShortScreen);
   return (
     <Column gap="xs" style={[styles.greeting, !compact && styles.roomy]}>
-      <Wren size={compact ? 64 : 112} />
-      <AppText role="heading" aria-level={2} variant={compact ? 'title' : 'headline'} centred>
+      {hasRoomForWren && <Wren size={isSmall ? 64 : 112} />}
+      <AppText role="heading" aria-level={2} variant={isSmall ? 'title' : 'headline'} centred>
         {title}
       </AppText>
       <AppText colour="muted" centred>

@@ -9,6 +9,7 @@ import {
   Column,
   EmptyState,
   Eyebrow,
+  FittedText,
   Icon,
   ListRow,
   Loaded,
@@ -42,9 +43,7 @@ function Passage({ story, move }: Props) {
 
   return (
     <>
-      <AppText role="heading" aria-level={2} variant="headline" lang={lang}>
-        {title}
-      </AppText>
+      <FittedText role="heading" aria-level={2} text={title} lang={lang} largest="headline" />
       <Panel fill="wash">
         <TappableText
           variant="passage"

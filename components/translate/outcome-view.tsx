@@ -28,7 +28,7 @@ export function OutcomeView({ outcome, isOutdated, onTurnAround }: Props) {
           <EmptyState title={translate.emptyTitle} message={translate.emptyMessage} />
         )}
         {result ? (
-          <ResultPanel result={result} lookedUp={meanings.query.text} />
+          <ResultPanel result={result} lookedUp={meanings.query.text} isOutdated={isOutdated} />
         ) : (
           latest.isLoading && <WaitingPanel isWaitingForEngine={latest.isWaitingForEngine} />
         )}

@@ -3,14 +3,16 @@ import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { MicrophoneDenied } from '@/components/audio/microphone-denied';
-import { AppText, Notice, Panel, RoundButton, Row } from '@/components/ui';
+import { AppText, GrowingInput, Notice, Panel, RoundButton, Row } from '@/components/ui';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useVoiceInput } from '@/hooks/audio/use-voice-input';
 import type { SourceText } from '@/hooks/translate/use-source-text';
 import { useText } from '@/hooks/use-text';
 
-import { SourceField } from './source-field';
 import { SourceTools } from './source-tools';
+
+/** About five lines, which leaves the result in view above the keyboard. */
+const MAX_FIELD_HEIGHT = 160;
 
 type Props = { source: SourceText; pair: LanguagePair; reading: string | undefined };
 
@@ -33,7 +35,18 @@ export function SourcePanel({ source, pair, reading }: Props) {
     <>
       <Panel style={styles.panel}>
         <Row gap="none" style={styles.top}>
-          <SourceField ref={field} text={source.text} lang={pair.sourceLang} onType={source.type} />
+          <GrowingInput
+            ref={field}
+            aria-label={translate.field}
+            placeholder={translate.placeholder}
+            variant="passage"
+            lang={pair.sourceLang}
+            maxHeight={MAX_FIELD_HEIGHT}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={source.text}
+            onChangeText={source.type}
+          />
           <View style={styles.corner}>{!isEmpty && clearButton}</View>
         </Row>
         {reading ? (
@@ -52,8 +65,8 @@ export function SourcePanel({ source, pair, reading }: Props) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0 },
+  panel: { gap: 0, paddingTop: SPACE.sm },
   top: { alignItems: 'flex-start' },
-  corner: { width: SIZE.touch, marginTop: -SPACE.sm, marginRight: -SPACE.md },
+  corner: { width: SIZE.touch, marginRight: -SPACE.md },
   tools: { minHeight: SIZE.touch, justifyContent: 'center' },
 });

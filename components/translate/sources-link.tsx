@@ -1,4 +1,4 @@
-import { TextLink } from '@/components/sign-in/text-link';
+import { TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/routes';
 import { useText } from '@/hooks/use-text';
 

@@ -2,17 +2,22 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { RoundButton, Screen, screenContentStyle, TitleBar } from '@/components/ui';
+import {
+  LanguagePairRow,
+  RoundButton,
+  Screen,
+  screenContentStyle,
+  TitleBar,
+} from '@/components/ui';
 import { useAppNavigation } from '@/hooks/routes';
 import { useTranslator } from '@/hooks/translate/use-translator';
 import { useText } from '@/hooks/use-text';
 
-import { LanguageBar } from './language-bar';
 import { OutcomeView } from './outcome-view';
 import { SourcePanel } from './source-panel';
 
 export function TranslateScreen() {
-  const { common, history } = useText();
+  const { common, history, translate } = useText();
   const navigation = useAppNavigation();
   const { pair, recent, source, outcome, isOutdated, pickLanguage, swap, turnAround } =
     useTranslator();
@@ -37,7 +42,13 @@ export function TranslateScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenContentStyle}
       >
-        <LanguageBar pair={pair} recent={recent} onPick={pickLanguage} onSwap={swap} />
+        <LanguagePairRow
+          pair={pair}
+          labels={translate.pair}
+          recent={recent}
+          onPick={pickLanguage}
+          onSwap={swap}
+        />
         <SourcePanel
           source={source}
           pair={pair}

@@ -5,14 +5,13 @@ import {
   type Language,
   type Scenario,
 } from '@wordwren/core';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MicrophoneDenied } from '@/components/audio/microphone-denied';
 import { RecordingTimer } from '@/components/audio/recording-bar';
-import { Column, Notice, Panel, RoundButton, textStyle } from '@/components/ui';
+import { Column, GrowingInput, Notice, Panel, RoundButton } from '@/components/ui';
 import { BORDER, RADIUS, SPACE } from '@/constants/tokens';
 import { useVoiceInput } from '@/hooks/audio/use-voice-input';
-import { usePalette } from '@/hooks/use-palette';
 import { useText } from '@/hooks/use-text';
 import { editDraft, useTutorDraftStore } from '@/stores/tutor-draft-store';
 
@@ -47,10 +46,14 @@ export function Composer({ scenario, lang, isWaiting, onSend }: Props) {
         {voice.isRecording ? (
           <RecordingTimer />
         ) : (
-          <DraftField
-            draft={draft}
+          <GrowingInput
+            aria-label={tutor.message}
+            placeholder={tutor.message}
+            variant="body"
             lang={lang}
-            onChange={(typed) => editDraft(scenario, () => typed)}
+            maxHeight={MAX_FIELD_HEIGHT}
+            value={draft}
+            onChangeText={(typed) => editDraft(scenario, () => typed)}
           />
         )}
         {voice.isOffered && !message ? (
@@ -70,24 +73,6 @@ export function Composer({ scenario, lang, isWaiting, onSend }: Props) {
   );
 }
 
-type DraftFieldProps = { draft: string; lang: Language; onChange: (typed: string) => void };
-
-function DraftField({ draft, lang, onChange }: DraftFieldProps) {
-  const { tutor } = useText();
-  const palette = usePalette();
-  return (
-    <TextInput
-      multiline
-      aria-label={tutor.message}
-      placeholder={tutor.message}
-      placeholderTextColor={palette.muted}
-      value={draft}
-      onChangeText={onChange}
-      style={[styles.field, textStyle('body', lang), { color: palette.text }]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   shell: {
     flexDirection: 'row',
@@ -97,5 +82,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     borderBottomWidth: BORDER.edge,
   },
-  field: { flex: 1, maxHeight: MAX_FIELD_HEIGHT, outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -3,12 +3,11 @@ import { Platform, StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { Colour } from '@/constants/palette';
-import type { TextVariant } from '@/constants/tokens';
+import { MAX_FONT_SCALE, type TextVariant } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { textStyle } from './text-style';
 
-const MAX_FONT_SCALE = 2;
 // Android takes a paragraph's direction from its first letter, whatever the style says.
 const DIRECTION_MARKS = Platform.OS === 'android' ? { ltr: '\u200e', rtl: '\u200f' } : null;
 

@@ -46,14 +46,18 @@ export function Screen({ header, children, footer, scrolls = true, fill = 'backg
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  return <View style={[styles.footer, { borderColor: usePalette().divider }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
-  footer: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.md, borderTopWidth: 1 },
 });

@@ -1,5 +1,15 @@
+import { deleteDeck } from '../../db/decks';
+import { createStudyingDevice } from '../support/studying-device';
 import { openDeck, signUpWithDecks, storedCards } from './support/cards';
-import { button, expect, expectAccessible, openApp, openTab, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectSheet,
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
 
 const box = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -7,6 +17,7 @@ test('a deck is created, starred, renamed and deleted', async ({ page, server })
   await openApp(page, server.url, await server.signUp());
   await openTab(page, 'Decks');
   await expect(page.getByText('No decks yet')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'New deck').click();
   await box(page, 'Deck name').fill('x'.repeat(51));
@@ -21,14 +32,17 @@ test('a deck is created, starred, renamed and deleted', async ({ page, server })
 
   await openDeck(page, 'Travel');
   await button(page, 'Deck options').click();
+  await expectSheet(page, 'Deck options');
   await button(page, 'Rename deck').click();
+  await expectSheet(page, 'Rename deck');
   await box(page, 'Deck name').fill('Madrid');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Madrid' })).toBeVisible();
 
   await button(page, 'Deck options').click();
   await button(page, 'Delete deck').click();
-  await expect(page.getByText('Delete Madrid and its 0 cards?')).toBeVisible();
+  await expect(page.getByText('Delete “Madrid”? It has no cards.')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Delete').click();
   await expect(page.getByText('No decks yet')).toBeVisible();
 });
@@ -57,6 +71,7 @@ test('a card is found, edited, moved and deleted, and keeps its schedule meanwhi
   await expectAccessible(page);
   await button(page, 'Save').click();
   await button(page, 'Move to another deck').click();
+  await expectSheet(page, 'Move to another deck');
   await button(page, 'Move to Food').click();
   await expect
     .poll(() => storedCards(server, account))
@@ -65,8 +80,10 @@ test('a card is found, edited, moved and deleted, and keeps its schedule meanwhi
   await box(page, 'Search this deck').fill('');
   await button(page, /^dog/).click();
   await button(page, 'Delete card').click();
+  await expectSheet(page, 'Delete card');
   await button(page, 'Delete').click();
   await expect(page.getByText('No cards yet')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a manual add suggests the back, but never over what was typed', async ({ page, server }) => {
@@ -78,6 +95,7 @@ test('a manual add suggests the back, but never over what was typed', async ({ p
   await expect(box(page, 'Back')).toHaveValue('perro');
   await box(page, 'Front').fill('house');
   await expect(box(page, 'Back')).toHaveValue('casa');
+  await expectAccessible(page);
   await button(page, 'Save').click();
 
   await button(page, 'Add card').click();
@@ -87,6 +105,7 @@ test('a manual add suggests the back, but never over what was typed', async ({ p
   await answered;
   await button(page, 'Back').click();
   await expect(page.getByText('Leave without saving')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await expect
@@ -126,6 +145,21 @@ test('the duplicate check guards a manual add, an edit and a move', async ({ pag
   const placed = async () =>
     (await storedCards(server, account)).map(({ deck, front }) => `${deck}: ${front}`).sort();
   await expect.poll(placed).toEqual(['Pets: dog', 'Travel: May', 'Travel: dog', 'Travel: may']);
+});
+
+test('a deck that another device deletes while it is open says so', async ({ page, server }) => {
+  const account = await server.signUp();
+  const device = await createStudyingDevice(server, account);
+  await device.save(1);
+  await openApp(page, server.url, account);
+  await openDeck(page, 'Travel');
+
+  await page.context().setOffline(true);
+  await deleteDeck(device.db, device.deck.id);
+  await device.sync();
+  await page.context().setOffline(false);
+  await expect(page.getByText('No longer here')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('due counts change over midnight without a restart', async ({ page, server }) => {

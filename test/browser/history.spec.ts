@@ -3,7 +3,15 @@ import { recordTranslation } from '@/db/history';
 import { fixedTranslator } from '../support/fixed-engines';
 import { createDevice } from '../support/test-device';
 import { doubleTap, storedCards } from './support/cards';
-import { button, expect, expectAccessible, openApp, openTab, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectSheet,
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
 import {
   languageSelect,
   openHistory,
@@ -48,8 +56,10 @@ test('rows are searched, saved and deleted', async ({ page, server }) => {
   await expect(rows).toHaveText([/^carpet/, /^coffee/]);
 
   await button(page, 'Delete all history').click();
+  await expectSheet(page, 'Delete all history');
   await button(page, 'Delete all').click();
   await expect(page.getByText('No translations yet')).toBeVisible();
+  await expectAccessible(page);
   await expect
     .poll(() => storedCards(server, account))
     .toMatchObject([{ front: 'coffee', back: 'café' }]);

@@ -110,12 +110,20 @@ test('the word of the day, saved and reviewed offline, counts at once and joins 
   await expect(page.getByRole('listitem').filter({ hasText: '(you)' })).toContainText('1 XP');
 });
 
-test('a new device shows the streak before its first sync has ended', async ({ page, server }) => {
+test('before its first sync, a new device shows the streak and claims no empty library', async ({
+  page,
+  server,
+}) => {
   const account = await signUpWithStreak(server, 3);
   await shareClock(page, server, NOON);
   await page.route('**/sync', (route) => route.abort());
   await openApp(page, server.url, account);
   await expect(streakOf(page, 3)).toBeVisible();
+  await expect(button(page, 'Find new words')).toBeVisible();
+  await expect(page.getByText('No cards due')).toBeHidden();
+  await openTab(page, 'Decks');
+  await expect(page.getByText('Downloading your cards')).toBeVisible();
+  await expect(page.getByText('No decks yet')).toBeHidden();
 });
 
 test('a guest gets the word of the day, and is asked to sign in for the rest', async ({

@@ -18,6 +18,7 @@ test('a passage plays at two speeds, and its text shows only with the score', as
   });
   const speed = () => page.evaluate(() => window.playing?.playbackRate);
   await openPractice(page, server, 'Listening');
+  await expectAccessible(page);
   await button(page, 'Start listening').click();
 
   await button(page, 'Play audio').click();

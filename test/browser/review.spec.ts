@@ -82,9 +82,10 @@ test('a review with an undo and a fix ends in a summary and an ungraded second g
   );
   await expectAccessible(page);
 
-  await button(page, 'Practise the 1 you missed').click();
+  await button(page, 'Practise the one you missed').click();
   await button(page, 'Show answer').click();
   await expect(page.getByText('el perro')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Finish').click();
   await button(page, 'Done').click();
   await expect.poll(() => storedGrades(server)).toEqual(['again', 'good', 'hard']);

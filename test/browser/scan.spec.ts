@@ -68,6 +68,7 @@ test('a denied camera offers Settings, and a broken picture is named', async ({ 
   await tapCamera(page, server, { isPro: true });
   await expect(button(page, 'Open Settings')).toBeVisible();
   await expect(button(page, 'Take photo')).toBeHidden();
+  await expectAccessible(page);
   await chooseFromGallery(page, Buffer.from('junk'));
   await expect(page.getByRole('alert')).toContainText('could not be read');
 });

@@ -15,6 +15,7 @@ test('a story branches, keeps its place, and pays 15 XP at the end', async ({ pa
   await button(page, /Continue reading/).click();
   await button(page, 'No, gracias.').click();
   await expect(shownText(page, 'You earned 15 XP.')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Read it again').click();
   await expect(button(page, /estación/)).toBeVisible();

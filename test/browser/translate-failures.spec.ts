@@ -106,5 +106,6 @@ test.describe('with an engine that slips', () => {
     await openHistory(page);
     await button(page, 'Save “A homestead” as a card').click();
     await expect(page.getByRole('dialog')).toContainText('repeats itself');
+    await expectAccessible(page);
   });
 });

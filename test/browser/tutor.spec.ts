@@ -170,3 +170,17 @@ test('holding the microphone puts what was said in the draft, and it becomes Sen
   await expect(button(page, 'Hold to speak')).toBeHidden();
   await expect(button(page, 'Send')).toBeEnabled();
 });
+
+test('a denied microphone hides its button and offers Settings, and typing still works', async ({
+  page,
+  server,
+}) => {
+  await enterCafe(page, server);
+  await button(page, 'Hold to speak').click();
+  await expect(button(page, 'Open Settings')).toBeVisible();
+  await expect(button(page, 'Hold to speak')).toBeHidden();
+  await expectAccessible(page);
+
+  await say(page, 'Hola');
+  await expect(firstReply(page)).toBeVisible();
+});

@@ -3,9 +3,7 @@ import { count } from './common';
 export const cardEditor = {
   addTitle: 'Add card',
   editTitle: 'Edit card',
-  frontLanguage: 'Language of the front',
-  backLanguage: 'Language of the back',
-  swap: 'Swap languages',
+  pair: { sourceLang: 'Language of the front', targetLang: 'Language of the back' },
   front: 'Front',
   back: 'Back',
   suggested: 'Suggested. Change it if you like.',

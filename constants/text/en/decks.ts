@@ -39,7 +39,9 @@ export const decks = {
   rename: 'Rename deck',
   delete: 'Delete deck',
   deleteQuestion: (deck: string, cards: number) =>
-    `Delete ${deck} and its ${cardCount(cards)}? This cannot be undone.`,
+    cards === 0
+      ? `Delete “${deck}”? It has no cards.`
+      : `Delete “${deck}” and its ${cardCount(cards)}? This cannot be undone.`,
   search: 'Search this deck',
   noMatch: {
     title: 'No card matches',

@@ -20,6 +20,6 @@ export const review = {
     xp: 'XP',
     streak: (_days: number): string => 'day streak',
     comingUp: 'Coming up',
-    practise: (missed: number) => `Practise the ${missed} you missed`,
+    practise: (missed: number) => `Practise the ${missed === 1 ? 'one' : missed} you missed`,
   },
 };

@@ -1,9 +1,7 @@
 const numbers = new Intl.NumberFormat('en');
 
 export const translate = {
-  from: 'Translate from',
-  to: 'Translate to',
-  swap: 'Swap languages',
+  pair: { sourceLang: 'Translate from', targetLang: 'Translate to' },
   field: 'Text to translate',
   placeholder: 'Type a word or sentence',
   clear: 'Clear text',

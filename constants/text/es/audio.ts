@@ -8,5 +8,5 @@ export const audio: Catalogue['audio'] = {
   stopRecording: 'Terminar la grabación',
   cancelRecording: 'Cancelar la grabación',
   recordingFailed: 'No se grabó nada. Inténtalo de nuevo.',
-  microphoneDenied: 'Permite el micrófono en Ajustes para hablar con Wordwren.',
+  microphoneDenied: 'Para hablar, permite el acceso al micrófono en Ajustes.',
 };

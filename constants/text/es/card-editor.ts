@@ -5,9 +5,7 @@ import { count } from './common';
 export const cardEditor: Catalogue['cardEditor'] = {
   addTitle: 'Añadir tarjeta',
   editTitle: 'Editar tarjeta',
-  frontLanguage: 'Idioma del anverso',
-  backLanguage: 'Idioma del reverso',
-  swap: 'Intercambiar idiomas',
+  pair: { sourceLang: 'Idioma del anverso', targetLang: 'Idioma del reverso' },
   front: 'Anverso',
   back: 'Reverso',
   suggested: 'Es una sugerencia. Cámbiala si quieres.',

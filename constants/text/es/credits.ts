@@ -16,6 +16,6 @@ export const credits: Catalogue['credits'] = {
     speaking: 'Voces naturales',
     speakingMore: 'Voces básicas',
     baseVoice: 'La base de muchas de estas voces',
-    scanning: 'Escaneo con la cámara',
+    scanning: 'Escáner de texto',
   },
 };

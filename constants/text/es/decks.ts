@@ -20,7 +20,7 @@ export const decks: Catalogue['decks'] = {
   translateSomething: 'Traducir algo',
   cardCount,
   lastUsedCount: (cards) => `Último usado · ${cardCount(cards)}`,
-  dueBadge: (cards) => count(cards, 'hoy', 'hoy'),
+  dueBadge: (cards) => count(cards, 'para hoy', 'para hoy'),
   dueToday: (cards) => count(cards, 'pendiente hoy', 'pendientes hoy'),
   nothingDue: 'Nada pendiente hoy',
   newWaiting: (cards) => count(cards, 'nueva en espera', 'nuevas en espera'),
@@ -37,7 +37,9 @@ export const decks: Catalogue['decks'] = {
   rename: 'Cambiar el nombre',
   delete: 'Eliminar mazo',
   deleteQuestion: (deck, cards) =>
-    `¿Eliminar ${deck}, con ${cardCount(cards)}? No se puede deshacer.`,
+    cards === 0
+      ? `¿Eliminar «${deck}»? No tiene tarjetas.`
+      : `¿Eliminar «${deck}», con ${cardCount(cards)}? No se puede deshacer.`,
   search: 'Buscar en este mazo',
   noMatch: {
     title: 'Ninguna tarjeta coincide',

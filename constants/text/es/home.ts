@@ -25,7 +25,7 @@ export const home: Catalogue['home'] = {
     freeMessages: (left) => `${count(left, 'mensaje', 'mensajes')} gratis para hoy`,
     listening: (level) => `Un texto breve de nivel ${level}`,
     stories: 'Elige qué pasa después',
-    speaking: 'Habla y recibe tu nota',
+    speaking: 'Dilo y mira tu puntuación',
     offline: 'Necesita conexión',
   },
 };

@@ -13,7 +13,8 @@ export const onboarding: Catalogue['onboarding'] = {
     },
     reminders: {
       title: '¿Te lo recuerdo?',
-      message: 'Las palabras se quedan con un poco cada día. Elige tus avisos en Perfil.',
+      message:
+        'Con un poco cada día, las palabras no se olvidan. Elige tus notificaciones en Perfil.',
     },
   },
   continue: 'Continuar',

@@ -8,10 +8,10 @@ export const pro: Catalogue['pro'] = {
   benefits: {
     tutor: {
       title: 'Tutor sin límites',
-      detail: `Gratis tienes ${FREE_MESSAGES_PER_DAY} mensajes al día`,
+      detail: `El plan gratuito incluye ${FREE_MESSAGES_PER_DAY} mensajes al día`,
     },
-    scan: { title: 'Escáner con la cámara', detail: 'Traduce menús y carteles' },
-    pronunciation: { title: 'Nota de pronunciación', detail: 'Descubre qué palabras mejorar' },
+    scan: { title: 'Escáner de texto', detail: 'Traduce menús y carteles' },
+    pronunciation: { title: 'Puntúa tu pronunciación', detail: 'Descubre qué palabras mejorar' },
     stories: { title: 'Historias interactivas', detail: 'Elige qué pasa después' },
     noAds: { title: 'Sin anuncios', detail: 'Solo tú y las palabras' },
   },
@@ -22,7 +22,7 @@ export const pro: Catalogue['pro'] = {
   },
   subscribe: 'Suscribirme',
   signInToSubscribe: 'Inicia sesión para suscribirte',
-  terms: 'Se renueva hasta que la canceles en tu tienda de aplicaciones.',
+  terms: 'La suscripción se renueva hasta que la canceles en tu tienda de aplicaciones.',
   restore: 'Restaurar',
   manage: 'Gestionar',
   seePro: 'Hazte Pro',
@@ -52,7 +52,8 @@ export const pro: Catalogue['pro'] = {
     },
     'not-pro': {
       title: 'Parte de Wordwren Pro',
-      message: 'Pro añade historias, escáner, nota de pronunciación y un tutor sin límites.',
+      message:
+        'Pro añade historias, el escáner, ejercicios de pronunciación y un tutor sin límites.',
     },
   },
 };

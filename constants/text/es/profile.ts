@@ -27,7 +27,7 @@ export const profile: Catalogue['profile'] = {
 
   notifications: 'Notificaciones',
   notices: {
-    notifyStreak: { title: 'Aviso de racha', subtitle: 'Si aún no has practicado' },
+    notifyStreak: { title: 'Recordatorio de racha', subtitle: 'Si aún no has practicado' },
     notifyWordOfDay: { title: 'Palabra del día', subtitle: 'Una palabra nueva cada día' },
     notifyAchievements: { title: 'Logros nuevos', subtitle: 'Cuando consigues uno' },
     notifyLeagues: { title: 'Resultados de liga', subtitle: 'Cómo acabaste la semana' },
@@ -36,7 +36,7 @@ export const profile: Catalogue['profile'] = {
       subtitle: 'Tarjetas añadidas en otro dispositivo',
     },
   },
-  reminderTime: 'Hora del aviso',
+  reminderTime: 'Hora del recordatorio',
 
   about: 'Acerca de',
   credits: 'Créditos',
@@ -47,7 +47,7 @@ export const profile: Catalogue['profile'] = {
   signedOut: 'Has cerrado la sesión.',
   unsyncedTitle: 'Aún sin sincronizar',
   unsyncedWarning: (changes) =>
-    `${count(changes, 'cambio no ha', 'cambios no han')} llegado al servidor. Lo pendiente se queda en este dispositivo y se enviará cuando vuelvas a entrar aquí.`,
+    `${count(changes, 'cambio no ha', 'cambios no han')} llegado al servidor. Lo pendiente se queda en este dispositivo y se enviará cuando vuelvas a iniciar sesión aquí.`,
   signOutAnyway: 'Cerrar sesión igualmente',
   deleteAccount: 'Eliminar cuenta',
   deleteWarning:

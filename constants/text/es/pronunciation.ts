@@ -10,7 +10,7 @@ export const pronunciation: Catalogue['pronunciation'] = {
   unheardLanguage: (language) => `Este servidor no reconoce el ${language.toLowerCase()} hablado.`,
   score: (score) => `Puntuación: ${score} de 100`,
   passed: 'Bien dicho',
-  failed: 'Todavía no',
-  heard: 'Lo que oímos',
+  failed: 'Sigue practicando',
+  heard: 'Lo que hemos oído',
   mismatched: 'Palabras para practicar',
 };

@@ -4,15 +4,15 @@ import { count } from './common';
 
 export const review: Catalogue['review'] = {
   title: 'Repaso',
-  progress: 'Tarjetas hechas',
+  progress: 'Tarjetas repasadas',
   showAnswer: 'Ver respuesta',
   grades: { again: 'Repetir', hard: 'Difícil', good: 'Bien', easy: 'Fácil' },
   interval: (days) => count(days, 'día', 'días'),
-  undo: 'Deshacer la última nota',
+  undo: 'Deshacer la última respuesta',
   next: 'Siguiente',
   finish: 'Terminar',
   nothingDue: 'Nada que repasar',
-  nextDue: (when) => `Tu próxima tarjeta toca ${when}.`,
+  nextDue: (when) => `Tu próximo repaso es ${when}.`,
   noCards: 'Guarda una traducción y aparecerá aquí.',
   summary: {
     dayDone: 'Listo por hoy',

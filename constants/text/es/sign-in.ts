@@ -7,11 +7,11 @@ export const signIn: Catalogue['signIn'] = {
   reasons: {
     welcome: {
       title: 'Conserva lo que aprendes',
-      message: 'Una cuenta gratis guarda tus tarjetas y tu racha en todos tus dispositivos.',
+      message: 'Una cuenta gratuita guarda tus tarjetas y tu racha en todos tus dispositivos.',
     },
     save: {
-      title: 'Entra para guardar esta tarjeta',
-      message: 'Se guardará en cuanto entres. La cuenta es gratis.',
+      title: 'Inicia sesión para guardar la tarjeta',
+      message: 'Se guardará en cuanto entres. La cuenta es gratuita.',
     },
     expired: {
       title: 'Vuelve a iniciar sesión',

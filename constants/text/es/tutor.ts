@@ -7,7 +7,7 @@ export const tutor: Catalogue['tutor'] = {
   pickScenario: 'Empieza una conversación',
   scenarios: {
     cafe: { name: 'Cafetería', hint: 'Pide algo y paga', scene: 'El camarero se acerca a tu mesa' },
-    hotel: { name: 'Hotel', hint: 'Regístrate y pide ayuda', scene: 'Llegas a recepción' },
+    hotel: { name: 'Hotel', hint: 'Pide habitación y resuelve dudas', scene: 'Llegas a recepción' },
     'free-talk': {
       name: 'Charla libre',
       hint: 'Habla de lo que quieras',

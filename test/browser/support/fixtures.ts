@@ -56,6 +56,12 @@ export async function expectAccessible(page: Page) {
   expect(findings).toEqual([]);
 }
 
+/** Waits for the sheet with this title, and checks that it is accessible. */
+export async function expectSheet(page: Page, title: string) {
+  await expect(page.getByRole('dialog').getByRole('heading', { name: title })).toBeVisible();
+  await expectAccessible(page);
+}
+
 export function button(scope: Pick<Page, 'getByRole'>, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }

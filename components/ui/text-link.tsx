@@ -1,7 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui';
 import { SIZE, SPACE } from '@/constants/tokens';
+
+import { AppText } from './app-text';
 
 type Props = { label: string; onPress: () => void };
 
