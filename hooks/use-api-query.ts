@@ -1,6 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import type { Contract, ReplyOf, RequestOf } from '@wordwren/core';
 
+import { KEPT_OFFLINE } from '@/services/query-client';
 import { useSessionStore } from '@/stores/session-store';
 
 import { useServices } from './use-services';
@@ -32,6 +33,6 @@ export function useApiQuery<C extends Contract>(
     queryFn: ({ signal }) => api.call(contract, input, { signal }),
     enabled: enabled && (isPublic || token !== null),
     staleTime,
-    ...(keepOffline && { gcTime: Infinity, meta: { keepOffline } }),
+    ...(keepOffline && KEPT_OFFLINE),
   });
 }

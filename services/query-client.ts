@@ -22,7 +22,9 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Stores the queries marked `keepOffline` between runs. */
+/** The options of a query whose last reply is stored between runs. */
+export const KEPT_OFFLINE = { gcTime: Infinity, meta: { keepOffline: true } };
+
 export const queryPersistence: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'replies' }),
   maxAge: Infinity,

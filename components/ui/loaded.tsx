@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
+import type { Loadable } from '@/hooks/loadable';
 import { useFailure } from '@/hooks/use-failure';
 import { useText } from '@/hooks/use-text';
 
@@ -10,7 +11,7 @@ import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
 type Props<Data> = {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: Loadable<Data>;
   children: (data: Data) => ReactNode;
 };
 

@@ -21,23 +21,18 @@ type Props = {
   title: string;
   /** The button that leaves the screen. A tab has none. */
   exit?: keyof typeof EXIT_ICONS;
-  onExit?: () => void;
   /** One round button. */
   action?: ReactNode;
 };
 
-export function TitleBar({ title, exit, onExit, action }: Props) {
+export function TitleBar({ title, exit, action }: Props) {
   const { common } = useText();
   const navigation = useAppNavigation();
   return (
     <TopBar>
       <Row style={styles.side}>
         {exit && (
-          <RoundButton
-            icon={EXIT_ICONS[exit]}
-            label={common[exit]}
-            onPress={onExit ?? navigation.goBack}
-          />
+          <RoundButton icon={EXIT_ICONS[exit]} label={common[exit]} onPress={navigation.goBack} />
         )}
       </Row>
       <AppText role="heading" variant="button" centred numberOfLines={1} style={styles.title}>

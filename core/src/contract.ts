@@ -12,10 +12,15 @@ export type Contract = {
   upload?: true;
   /** Replaces `DEFAULT_MAX_BODY_BYTES`. */
   maxBodyBytes?: number;
+  /** Replaces the time that the app waits for a reply. */
+  timeoutMs?: number;
   reply: z.ZodType | 'file';
 };
 
 export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+/** For a route that waits on a model. */
+export const MODEL_ROUTE_TIMEOUT_MS = 60_000;
 
 /** The input or reply of a route that has none. */
 export const nothing = z.object({});

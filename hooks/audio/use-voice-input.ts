@@ -8,8 +8,6 @@ import { showToast } from '@/services/toast';
 
 import { useRecorder, type Recorder } from './use-recorder';
 
-const TIMEOUT_MS = 60_000;
-
 export type VoiceInput = Recorder & {
   /** False where the microphone is denied, or the server cannot hear the language. */
   isOffered: boolean;
@@ -23,7 +21,7 @@ export function useVoiceInput(lang: Language, onText: (text: string) => void): V
   const { failures } = useText();
   const { voiceInput } = useLanguageSupport(lang);
   const transcription = useAction(
-    (bytes: Uint8Array) => api.call(transcribeContract, { lang }, { bytes, timeoutMs: TIMEOUT_MS }),
+    (bytes: Uint8Array) => api.call(transcribeContract, { lang }, { bytes }),
     {
       onSuccess: ({ text }) => (text ? onText(text) : showToast({ message: failures.no_speech })),
     },

@@ -2,6 +2,7 @@ import { cleanText, toCardText, translateContract, type CardText } from '@wordwr
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { resultOfTranslation } from '@/hooks/lookup/result';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useProfile } from '@/hooks/use-profile';
@@ -19,25 +20,14 @@ function useSuggestion({ control }: CardForm): CardText | undefined {
   });
   const text = cleanText(front);
   const hasPaused = useDebounced(text, PAUSE_MS) === text;
-  const { data } = useApiQuery(
-    translateContract,
-    { text, sourceLang, targetLang },
-    { enabled: hasPaused && text !== '' },
-  );
+  const query = { text, sourceLang, targetLang };
+  const { data } = useApiQuery(translateContract, query, {
+    enabled: hasPaused && text !== '',
+    staleTime: Infinity,
+  });
 
   if (!data || data.warnings.length > 0) return undefined;
-  return toCardText(
-    {
-      front: { text, lang: sourceLang, reading: data.sourceReading, gender: data.sourceGender },
-      back: {
-        text: data.translatedText,
-        lang: targetLang,
-        reading: data.reading,
-        gender: data.gender,
-      },
-    },
-    profile,
-  );
+  return toCardText(resultOfTranslation(query, data).draft, profile);
 }
 
 /** Fills in the back until the user writes their own. Returns whether it holds the suggestion. */

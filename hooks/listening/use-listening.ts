@@ -1,16 +1,16 @@
 import {
   listeningAnswersContract,
   newListeningSetContract,
+  progressContract,
   type ListeningMarks,
   type ListeningSet,
 } from '@wordwren/core';
 import { useState } from 'react';
 
 import { useRequestId } from '@/hooks/pro/use-request-id';
-import { useRefreshProgress } from '@/hooks/progress/use-refresh-progress';
 import { useAction, type Action } from '@/hooks/use-action';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
-import { MODEL_CALL } from '@/services/pro/model-call';
 
 export type ListeningRound = {
   set: ListeningSet;
@@ -28,13 +28,13 @@ type Listening = {
 
 export function useListening(): Listening {
   const { api } = useServices();
-  const refreshProgress = useRefreshProgress();
+  const refresh = useRefresh();
   const { id, renew } = useRequestId();
   const [round, setRound] = useState<ListeningRound | null>(null);
 
   const start = useAction(async () => {
     setRound(null);
-    const set = await api.call(newListeningSetContract, { id }, MODEL_CALL);
+    const set = await api.call(newListeningSetContract, { id });
     renew();
     setRound({ set, picks: set.questions.map(() => null) });
   });
@@ -43,7 +43,7 @@ export function useListening(): Listening {
     const answers = picks.filter((option) => option !== null);
     const marks = await api.call(listeningAnswersContract, { id: set.id, answers });
     setRound({ set, picks, marks });
-    refreshProgress();
+    refresh(progressContract);
   });
 
   function pick(question: number, option: number): void {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   lexicalContract,
   translateContract,
@@ -7,12 +6,10 @@ import {
   type TranslationQuery,
 } from '@wordwren/core';
 
-import { routeKey, useApiQuery } from '@/hooks/use-api-query';
+import { useApiQuery } from '@/hooks/use-api-query';
 import { useOnline } from '@/hooks/use-online';
-import { useServices } from '@/hooks/use-services';
 import { failedWith } from '@/services/api/api';
 
-const TIMEOUT_MS = 60_000;
 const MAX_HEADWORD_LENGTH = 100;
 
 export type Answer = {
@@ -29,12 +26,9 @@ export type Answer = {
 /** What the server says about a text. A reply is kept under its own query, so none can overtake. */
 export function useAnswer(query: TranslationQuery): Answer {
   const { text, sourceLang, targetLang } = query;
-  const { api } = useServices();
   const enabled = useOnline() && text !== '';
 
-  const { data, error, isLoading, failureReason, refetch } = useQuery({
-    queryKey: [...routeKey(translateContract), query],
-    queryFn: ({ signal }) => api.call(translateContract, query, { signal, timeoutMs: TIMEOUT_MS }),
+  const { data, error, isLoading, failureReason, refetch } = useApiQuery(translateContract, query, {
     enabled,
     staleTime: Infinity,
   });

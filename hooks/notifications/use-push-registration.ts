@@ -3,6 +3,7 @@ import { registerDeviceContract } from '@wordwren/core';
 
 import { routeKey } from '@/hooks/use-api-query';
 import { useServices } from '@/hooks/use-services';
+import { KEPT_OFFLINE } from '@/services/query-client';
 import { useSessionStore } from '@/stores/session-store';
 
 /**
@@ -19,8 +20,7 @@ export function usePushRegistration(isAllowed: boolean): boolean {
     queryFn: async ({ signal }) =>
       api.call(registerDeviceContract, await notifications.getPushAddress(), { signal }),
     enabled: isAllowed && isSignedIn,
-    gcTime: Infinity,
-    meta: { keepOffline: true },
+    ...KEPT_OFFLINE,
   });
   return isSignedIn && data?.willPush === true;
 }

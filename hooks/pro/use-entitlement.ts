@@ -4,6 +4,7 @@ import { entitlementContract, type Entitlement } from '@wordwren/core';
 import { routeKey } from '@/hooks/use-api-query';
 import { useServices } from '@/hooks/use-services';
 import { fetchEntitlement } from '@/services/pro/entitlement';
+import { KEPT_OFFLINE } from '@/services/query-client';
 import { useSessionStore } from '@/stores/session-store';
 
 const FRESH_MS = 60_000;
@@ -22,7 +23,6 @@ export function useEntitlement(): UseQueryResult<Entitlement> {
     enabled: useSessionStore(({ token }) => token !== null),
     staleTime: FRESH_MS,
     refetchInterval: CHECK_EVERY_MS,
-    gcTime: Infinity,
-    meta: { keepOffline: true },
+    ...KEPT_OFFLINE,
   });
 }

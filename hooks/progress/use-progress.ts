@@ -7,9 +7,8 @@ import {
   type XpDays,
 } from '@wordwren/core';
 
-import { listReviewDays } from '@/db/review-logs';
-import { useLibraryQuery } from '@/hooks/library/use-library-query';
 import { useSyncStatus } from '@/hooks/library/use-sync-status';
+import { useReviewDays } from '@/hooks/review/use-review-days';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useToday } from '@/hooks/use-today';
 
@@ -22,7 +21,7 @@ const NO_XP: XpDays = { reviewDays: [], practiceDays: [] };
 export function useProgress(): Progress | undefined {
   const today = useToday();
   const fromServer = useApiQuery(progressContract, {}, { keepOffline: true }).data ?? NO_XP;
-  const { data: reviews } = useLibraryQuery(['review-days'], listReviewDays);
+  const reviews = useReviewDays();
   const hasEveryLog = useSyncStatus()?.firstSyncProgress === null;
   if (!reviews) return undefined;
 

@@ -1,13 +1,16 @@
-import { pronunciationContract, type Attempt, type Language } from '@wordwren/core';
+import {
+  progressContract,
+  pronunciationContract,
+  type Attempt,
+  type Language,
+} from '@wordwren/core';
 import { randomUUID } from 'expo-crypto';
 
 import { useRecorder, type Recorder } from '@/hooks/audio/use-recorder';
 import { usePracticeAction } from '@/hooks/pro/use-practice-action';
-import { useRefreshProgress } from '@/hooks/progress/use-refresh-progress';
 import type { Action } from '@/hooks/use-action';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
-
-const TIMEOUT_MS = 60_000;
 
 /** The id stays with the recording, so that a retry is paid once. */
 type Take = { id: string; bytes: Uint8Array };
@@ -17,12 +20,10 @@ export function useAttempt(
   lang: Language,
 ): { recorder: Recorder; scoring: Action<Take, Attempt> } {
   const { api } = useServices();
+  const refresh = useRefresh();
   const scoring = usePracticeAction(
-    ({ id, bytes }: Take) =>
-      api.call(pronunciationContract, { id, lang, phrase }, { bytes, timeoutMs: TIMEOUT_MS }),
-    {
-      onSuccess: useRefreshProgress(),
-    },
+    ({ id, bytes }: Take) => api.call(pronunciationContract, { id, lang, phrase }, { bytes }),
+    { onSuccess: () => refresh(progressContract) },
   );
   return { scoring, recorder: useRecorder((bytes) => scoring.run({ id: randomUUID(), bytes })) };
 }

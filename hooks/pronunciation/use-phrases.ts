@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   hasSomethingToSay,
+  knownSide,
   MAX_SPOKEN_PHRASE_LENGTH,
   phrasesContract,
   studiedText,
@@ -11,6 +12,7 @@ import { useState } from 'react';
 
 import { pickRandomCards } from '@/db/card-list';
 import { useDatabase } from '@/hooks/library/use-database';
+import type { Loadable } from '@/hooks/loadable';
 import { useIsPro } from '@/hooks/pro/use-is-pro';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useProfile } from '@/hooks/use-profile';
@@ -20,13 +22,12 @@ const CARDS_A_VISIT = 10;
 export type SourcedPhrase = Phrase & { source: 'cards' | 'starter' };
 
 type Phrases = {
-  current: { data: SourcedPhrase | undefined; error: Error | null; refetch(): unknown };
+  current: Loadable<SourcedPhrase>;
   next(): void;
 };
 
 function toPhrase(card: Card): SourcedPhrase {
-  const [meaning, meaningLang] =
-    card.lang === card.frontLang ? [card.back, card.backLang] : [card.front, card.frontLang];
+  const { text: meaning, lang: meaningLang } = knownSide(card);
   return { source: 'cards', text: studiedText(card), reading: card.reading, meaning, meaningLang };
 }
 

@@ -4,20 +4,20 @@ import { usePracticeAction } from '@/hooks/pro/use-practice-action';
 import { useRequestId } from '@/hooks/pro/use-request-id';
 import { useAppNavigation } from '@/hooks/routes';
 import type { Action } from '@/hooks/use-action';
-import { routeKey } from '@/hooks/use-api-query';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
-import { MODEL_CALL } from '@/services/pro/model-call';
 
 /** Has a story written, and opens it if the reader is still waiting. */
 export function useNewStory(): Action<void, void> {
-  const { api, queryClient } = useServices();
+  const { api } = useServices();
+  const refresh = useRefresh();
   const navigation = useAppNavigation();
   const { id, renew } = useRequestId();
 
   return usePracticeAction(async () => {
-    await api.call(newStoryContract, { id }, MODEL_CALL);
+    await api.call(newStoryContract, { id });
     renew();
-    void queryClient.invalidateQueries({ queryKey: routeKey(storiesContract) });
+    refresh(storiesContract);
     if (navigation.isFocused()) navigation.navigate('Story', { storyId: id });
   });
 }

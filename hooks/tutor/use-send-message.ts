@@ -3,6 +3,7 @@ import {
   conversationContract,
   conversationsContract,
   practiceStatusContract,
+  progressContract,
   tutorMessageContract,
   type Conversation,
   type Turn,
@@ -11,11 +12,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { usePracticeAction } from '@/hooks/pro/use-practice-action';
-import { useRefreshProgress } from '@/hooks/progress/use-refresh-progress';
 import { useAppNavigation, type StackRoutes } from '@/hooks/routes';
 import { routeKey } from '@/hooks/use-api-query';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
-import { MODEL_CALL } from '@/services/pro/model-call';
 import { editDraft } from '@/stores/tutor-draft-store';
 
 import { useTutorAllowance } from './use-tutor-allowance';
@@ -30,7 +30,7 @@ type Sender = {
 
 function useShowTurn(conversationId: string): (turn: Turn) => void {
   const { queryClient } = useServices();
-  const refreshProgress = useRefreshProgress();
+  const refresh = useRefresh();
 
   return (turn) => {
     queryClient.setQueriesData<Conversation>(
@@ -38,9 +38,7 @@ function useShowTurn(conversationId: string): (turn: Turn) => void {
       (shown) =>
         shown && { ...shown, turns: [...shown.turns.filter(({ id }) => id !== turn.id), turn] },
     );
-    void queryClient.invalidateQueries({ queryKey: routeKey(conversationsContract) });
-    void queryClient.invalidateQueries({ queryKey: routeKey(practiceStatusContract) });
-    refreshProgress();
+    refresh(conversationsContract, practiceStatusContract, progressContract);
   };
 }
 
@@ -55,7 +53,7 @@ export function useSendMessage({ conversationId, scenario }: StackRoutes['Conver
   function post(message: Message): Promise<Turn> {
     setUnanswered(message);
     editDraft(scenario, (draft) => cleanText(draft).replace(message.text, '').trimStart());
-    return api.call(tutorMessageContract, { ...message, conversationId, scenario }, MODEL_CALL);
+    return api.call(tutorMessageContract, { ...message, conversationId, scenario });
   }
 
   const sending = usePracticeAction(post, {

@@ -69,14 +69,15 @@ export function createHttpApi({ baseUrl, getToken, onTokenRefused }: Options): A
   });
 
   return {
-    async call(contract, input, { signal, bytes, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+    async call(contract, input, { signal, bytes, timeoutMs } = {}) {
+      const timeout = timeoutMs ?? contract.timeoutMs ?? DEFAULT_TIMEOUT_MS;
       const token = contract.access === 'public' ? null : getToken();
       const headers = {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(bytes && { 'Content-Type': 'application/octet-stream' }),
       };
       const response = await http
-        .request({ ...toRequest(contract, input, bytes), headers, signal, timeout: timeoutMs })
+        .request({ ...toRequest(contract, input, bytes), headers, signal, timeout })
         .catch(failUnanswered);
       if (response.status === 200) return toReply(contract, response) as ReplyOf<typeof contract>;
 

@@ -29,6 +29,11 @@ export function studiedText({ front, back, frontLang, lang }: CardText): string 
   return lang === frontLang ? front : back;
 }
 
+/** The side that explains the studied one. */
+export function knownSide({ front, back, frontLang, backLang, lang }: CardText): CardSide {
+  return lang === frontLang ? { text: back, lang: backLang } : { text: front, lang: frontLang };
+}
+
 export function toCardText({ front, back }: CardDraft, learner: ProfileLanguages): CardText {
   const lang = studiedLanguage(front.lang, back.lang, learner);
   const [studied, known] = lang === front.lang ? [front, back] : [back, front];

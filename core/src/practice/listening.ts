@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, type Contract } from '../contract';
 import { spanSchema } from '../dictionary';
 import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
@@ -41,6 +41,7 @@ export const newListeningSetContract = {
   path: '/listening',
   access: 'user',
   input: z.object({ id: idSchema }),
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: listeningSetSchema,
 } satisfies Contract;
 

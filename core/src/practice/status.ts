@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { nothing, type Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, nothing, type Contract } from '../contract';
 
-/** How long the server waits for the model to write a reply, a listening set or a story. */
-export const PRACTICE_TIMEOUT_MS = 55_000;
+const TRAVEL_MS = 5000;
+
+/** The server gives up on the model just before the app would, so that the app hears why. */
+export const PRACTICE_TIMEOUT_MS = MODEL_ROUTE_TIMEOUT_MS - TRAVEL_MS;
 
 export const practiceStatusContract = {
   method: 'get',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nothing, type Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, nothing, type Contract } from '../contract';
 import { spanSchema } from '../dictionary';
 import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
@@ -47,6 +47,7 @@ export const newStoryContract = {
   path: '/stories',
   access: 'pro',
   input: z.object({ id: idSchema }),
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: storySchema,
 } satisfies Contract;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nothing, type Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, nothing, type Contract } from '../contract';
 import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { userText } from '../text';
@@ -70,5 +70,6 @@ export const tutorMessageContract = {
     scenario: z.enum(SCENARIOS),
     text: userText(MAX_MESSAGE_LENGTH),
   }),
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: turnSchema,
 } satisfies Contract;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, type Contract } from '../contract';
 import { spanSchema } from '../dictionary';
 import { idSchema } from '../fields';
 import { languageSchema } from '../languages';
@@ -45,5 +45,6 @@ export const pronunciationContract = {
   }),
   upload: true,
   maxBodyBytes: MAX_RECORDING_BYTES,
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: attemptSchema,
 } satisfies Contract;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, type Contract } from '../contract';
 import { languageSchema } from '../languages';
 
 /** A photo is read at this size, so the app sends none larger. */
@@ -29,5 +29,6 @@ export const scanContract = {
   input: z.object({ lang: languageSchema }),
   upload: true,
   maxBodyBytes: MAX_PHOTO_BYTES,
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: scanSchema,
 } satisfies Contract;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nothing, type Contract } from '../contract';
+import { MODEL_ROUTE_TIMEOUT_MS, nothing, type Contract } from '../contract';
 import { genderSchema, spanSchema } from '../dictionary';
 import { languageSchema } from '../languages';
 import { MAX_TEXT_LENGTH, userText } from '../text';
@@ -57,6 +57,7 @@ export const translateContract = {
   path: '/translate',
   access: 'public',
   input: translationQuerySchema,
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: translationSchema,
 } satisfies Contract;
 
@@ -68,6 +69,7 @@ export const transcribeContract = {
   input: z.object({ lang: languageSchema }),
   upload: true,
   maxBodyBytes: MAX_RECORDING_BYTES,
+  timeoutMs: MODEL_ROUTE_TIMEOUT_MS,
   reply: z.object({ text: z.string() }),
 } satisfies Contract;
 
