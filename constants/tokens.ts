@@ -9,7 +9,7 @@ export const SIZE = {
   titleBar: 56,
   column: 560,
 } as const;
-export const DURATION = { quick: 140, normal: 240, slow: 420 } as const;
+export const DURATION = { normal: 240, slow: 420 } as const;
 export const DISABLED_OPACITY = 0.45;
 export const MAX_FONT_SCALE = 2;
 

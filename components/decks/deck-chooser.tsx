@@ -1,7 +1,7 @@
 import type { Deck, Language } from '@wordwren/core';
 import { useState } from 'react';
 
-import { AppText, Button, Column, ListRow } from '@/components/ui';
+import { AppText, Button, ListRow, SheetChoices } from '@/components/ui';
 import type { DeckSummary } from '@/db/deck-list';
 import { useCreateDeck } from '@/hooks/decks/use-deck-actions';
 import { defaultDeck } from '@/hooks/save/default-deck';
@@ -44,7 +44,7 @@ export function DeckChooser({ decks, lang, labels, onChoose, onCancel }: Props) 
 
   return (
     <>
-      <Column role="radiogroup" aria-label={text.title}>
+      <SheetChoices label={text.title}>
         {[first, ...decks.filter((deck) => deck !== first)].map((deck) => (
           <ListRow
             key={deck.id}
@@ -55,7 +55,7 @@ export function DeckChooser({ decks, lang, labels, onChoose, onCancel }: Props) 
             onPress={() => setChosenId(deck.id)}
           />
         ))}
-      </Column>
+      </SheetChoices>
       <Button tone="plain" icon="add" label={text.newDeck} onPress={() => setChosenId(undefined)} />
       <Button label={labels.confirm(text.name(chosen.name))} onPress={() => onChoose(chosen)} />
     </>

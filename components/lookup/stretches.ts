@@ -1,6 +1,6 @@
 import type { Span } from '@wordwren/core';
 
-export type Stretch = {
+type Stretch = {
   start: number;
   text: string;
   /** The whole word that this stretch is part of. */

@@ -25,6 +25,7 @@ export { RoundButton } from './round-button';
 export { Screen, screenContentStyle, ScreenFooter } from './screen';
 export { Select } from './select';
 export { Sheet } from './sheet';
+export { SheetChoices } from './sheet-choices';
 export { SignInInvitation } from './sign-in-invitation';
 export { Spinner } from './spinner';
 export { TextField } from './text-field';

@@ -60,7 +60,7 @@ export function Select<Value extends string>({
         onPress={() => setWheelOpen(true)}
         style={styles.face}
       >
-        <AppText variant="button" numberOfLines={1}>
+        <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
           {chosen}
         </AppText>
         <Icon name="chevron-down" size={16} />

@@ -47,7 +47,7 @@ function OutlinedToast({ message, detail, tone = 'info', action }: ToastContent)
   return (
     <Panel role="alert" style={styles.toast}>
       <Icon {...TONES[tone]} size={24} />
-      <Column grow gap="none">
+      <Column gap="none" style={styles.words}>
         <AppText variant="label">{message}</AppText>
         {detail ? (
           <AppText variant="caption" colour="muted">
@@ -66,9 +66,15 @@ const styles = StyleSheet.create({
     maxWidth: SIZE.column,
     minHeight: SIZE.titleBar,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.button,
     borderBottomWidth: BORDER.edge,
   },
+  // With less room than this, the action goes under the words.
+  words: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.xs },
 });

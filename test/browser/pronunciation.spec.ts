@@ -35,6 +35,7 @@ test('a wrong phrase scores under 70, marks its words and pays nothing', async (
   await sayBuenosDiasFor(page, server, 'buenos amigos');
   await expect(page.getByRole('progressbar', { name: 'Score: 50 of 100' })).toBeInViewport();
   await expect(page.getByText('Words to work on').locator('+ *')).toHaveText('amigos');
+  await expect(page.getByText('What we heard').locator('+ *')).toHaveText('buenos días');
   await expectAccessible(page);
 
   await button(page, 'Next phrase').click();

@@ -91,6 +91,41 @@ test('a review with an undo and a fix ends in a summary and an ungraded second g
   await expect.poll(() => storedGrades(server)).toEqual(['again', 'good', 'hard']);
 });
 
+test('the studied side is spoken, and its notes show only after the reveal', async ({
+  page,
+  server,
+}) => {
+  const account = await signUpWithDecks(server, { Pets: { dog: 'perro' } });
+  await server.db.query(
+    `UPDATE cards SET reading = 'pe-rro', gender = 'm', example_source = 'Ladra mucho.'`,
+  );
+  const spoken = new Set();
+  page.on('request', (request) => {
+    if (!request.url().endsWith('/tts')) return;
+    const { text, lang } = request.postDataJSON();
+    spoken.add(`${lang}: ${text}`);
+  });
+  await openApp(page, server.url, account);
+  await startReview(page);
+  const notes = page.getByText(/pe-rro|Ladra/);
+  await expect(button(page, 'dog')).toBeVisible();
+  await expect(notes).toHaveCount(0);
+
+  await button(page, 'Show answer').click();
+  await expect(notes).toHaveText(['pe-rro · m.', 'Ladra mucho.']);
+  await expect.poll(() => [...spoken]).toEqual(['es: perro']);
+});
+
+test('an Arabic side that starts in Latin letters runs right to left', async ({ page, server }) => {
+  const arabic = 'WiFi مجاني (24 ساعة).';
+  const account = await signUpWithDecks(server, { Signs: { 'Free WiFi': arabic } });
+  await server.db.query(`UPDATE cards SET back_lang = 'ar', lang = 'ar'`);
+  await openApp(page, server.url, account);
+  await startReview(page);
+  await button(page, 'Show answer').click();
+  await expect(page.getByText(arabic)).toHaveCSS('direction', 'rtl');
+});
+
 test('a double tap on the reveal grades nothing, and one on Good grades once', async ({
   page,
   server,

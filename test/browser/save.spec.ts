@@ -62,6 +62,23 @@ test('the picker opens on the last deck used, where the bookmark saves in one ta
   );
 });
 
+test('with many decks the picker scrolls, and its button stays in view', async ({
+  page,
+  server,
+}) => {
+  const decks = Object.fromEntries([...'ABCDEFGHIJKL'].map((letter) => [`Unit ${letter}`, {}]));
+  await openApp(page, server.url, await signUpWithDecks(server, decks));
+  await openTab(page, 'Translate');
+  await translate(page, 'dog', 'perro');
+  await button(page, 'Save as card').click();
+  const picker = page.getByRole('dialog');
+  await expect(button(picker, /^Save to/)).toBeInViewport();
+
+  await picker.getByRole('radio', { name: 'Unit H' }).click();
+  await button(picker, 'Save to Unit H').click();
+  await expect(page.getByRole('alert')).toContainText('Saved to Unit H');
+});
+
 test('Undo takes a save back', async ({ page, server }) => {
   await openApp(page, server.url, await signUpWithDecks(server, { Travel: {} }));
   await openTab(page, 'Translate');

@@ -82,6 +82,7 @@ test('a composition survives an answer that arrives in the middle of it', async 
 }) => {
   await openApp(page, server.url, { profile: { nativeLang: 'zh', targetLang: 'en' } });
   const keyboard = await context.newCDPSession(page);
+  await expect(sourceField(page)).not.toHaveAttribute('maxlength');
   await sourceField(page).focus();
 
   await keyboard.send('Input.imeSetComposition', {
