@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 
 import { deviceStorage } from './device-storage';
 
-type Session = {
+export type Session = {
   /** Null for a guest. It stays when the server refuses the token, so their cards stay in reach. */
   user: Pick<User, 'id' | 'email'> | null;
   token: string | null;
@@ -19,10 +19,14 @@ export const useSessionStore = create<Session>()(
   }),
 );
 
+/** Whether this account has since left the device. A guest never does, even by signing in. */
+export function hasLeft(user: Session['user']): boolean {
+  return user !== null && user.id !== useSessionStore.getState().user?.id;
+}
+
 /** Empties the store whenever an account leaves the device. A guest who signs in keeps it. */
 export function resetWithAccount<State>(store: StoreApi<State>): void {
-  useSessionStore.subscribe((session, before) => {
-    if (before.user && before.user.id !== session.user?.id)
-      store.setState(store.getInitialState(), true);
+  useSessionStore.subscribe((_session, before) => {
+    if (hasLeft(before.user)) store.setState(store.getInitialState(), true);
   });
 }

@@ -19,12 +19,11 @@ export function useSignOut(): SignOut {
   const navigation = useAppNavigation();
   const text = useText().profile;
 
-  const leaving = useAction(account.signOut, {
-    onSuccess() {
-      // New screens, so that none keeps what the account typed or saw.
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
-      showToast({ message: text.signedOut });
-    },
+  const leaving = useAction(async () => {
+    await account.signOut();
+    // New screens, so that none keeps what the account typed or saw.
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    showToast({ message: text.signedOut });
   });
   const syncing = useAction(() => sync.flush().then(library.countUnsynced), {
     onSuccess(unsyncedCount) {
