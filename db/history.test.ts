@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
+import { HOUR_MS } from '@/test/support/durations';
 import { createTestClock } from '@/test/support/test-clock';
 import { EVERYTHING, openTestDatabase } from '@/test/support/test-database';
 
@@ -13,7 +14,6 @@ import {
 } from './history';
 import { readSyncStatus } from './sync-state';
 
-const HOUR_MS = 3_600_000;
 const clock = createTestClock();
 let db;
 

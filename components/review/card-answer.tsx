@@ -1,4 +1,4 @@
-import { studiedText, type Card } from '@wordwren/core';
+import { knownSide, studiedText, type Card } from '@wordwren/core';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayButton } from '@/components/audio/play-button';
@@ -31,12 +31,7 @@ export function CardAnswer({ card, compact }: Props & { compact: boolean }) {
           <AppText variant="strong" lang={card.lang} centred>
             {card.exampleSource}
           </AppText>
-          <AppText
-            variant="caption"
-            colour="muted"
-            lang={studiesFront ? card.backLang : card.frontLang}
-            centred
-          >
+          <AppText variant="caption" colour="muted" lang={knownSide(card).lang} centred>
             {card.exampleTarget}
           </AppText>
         </Column>

@@ -1,6 +1,6 @@
 import type { Contract, ErrorCode, ReplyOf, RequestOf } from '@wordwren/core';
 
-export type CallOptions = {
+type CallOptions = {
   signal?: AbortSignal;
   /** The body of an upload. */
   bytes?: Uint8Array;

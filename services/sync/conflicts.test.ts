@@ -7,13 +7,11 @@ import { createDeck, deleteDeck, renameDeck, starDeck } from '@/db/decks';
 import { gradeCard, undoGrade } from '@/db/grades';
 import { readProfile, updateProfile } from '@/db/profile';
 import { readSyncRequest } from '@/db/sync-state';
+import { HOUR_MS, MINUTE_MS, YEAR_MS } from '@/test/support/durations';
 import { addCard } from '@/test/support/test-database';
 import { createDevice } from '@/test/support/test-device';
 import { noRateLimits, startTestServer } from '@/test/support/test-server';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const YEAR_MS = 365 * 24 * HOUR_MS;
 const ONE_CARD_TODAY = [{ date: '2027-06-10', cardsReviewed: 1 }];
 
 let server, account, a, b, travel, exam, card;

@@ -9,13 +9,12 @@ import { clearHistory, recordTranslation } from '@/db/history';
 import { queueChanges, requeueRefused } from '@/db/outbox';
 import { countDue } from '@/db/review-queue';
 import { readSyncStatus } from '@/db/sync-state';
+import { WEEK_MS } from '@/test/support/durations';
 import { addCard } from '@/test/support/test-database';
 import { createDevice } from '@/test/support/test-device';
 import { noRateLimits, startTestServer } from '@/test/support/test-server';
 
 import { exchange } from './exchange';
-
-const WEEK_MS = 7 * 86_400_000;
 
 let server, account, device, other, deckId, card;
 

@@ -1,10 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { ApiFailure } from '@/services/api/api';
+import { HOUR_MS } from '@/test/support/durations';
 
 import { createScheduler } from './scheduler';
-
-const HOUR_MS = 3_600_000;
 
 let startSeconds, work, scheduler;
 

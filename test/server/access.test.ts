@@ -59,6 +59,14 @@ test('neither an answer nor a refusal may be cached', async () => {
   await http.get('/stories').expect(403).expect('Cache-Control', 'no-store');
 });
 
+test.each(['POST /translate', 'GET /lexical', 'POST /tts'])(
+  '%s lets 30 guests on one network each ask every two seconds',
+  (wanted) => {
+    const { perMinute } = server.routes.find(({ name }) => name === wanted);
+    expect(perMinute).toBeGreaterThanOrEqual(30 * 30);
+  },
+);
+
 test('the API page lists every route with its access and its rate limit', () => {
   const page = readFileSync('docs/api.md', 'utf8');
   const rows = [...page.matchAll(/^\| `([A-Z]+ \/\S*)` +\| (\w+) +\| +([\d,]+) /gm)];

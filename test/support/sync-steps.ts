@@ -9,11 +9,11 @@ import { clearHistory, recordTranslation } from '../../db/history';
 import { updateProfile } from '../../db/profile';
 import { readSyncRequest } from '../../db/sync-state';
 import { exchange } from '../../services/sync/exchange';
+import { DAY_MS } from './durations';
 import { addCard, EVERYTHING } from './test-database';
 import type { TestDevice } from './test-device';
 
 const WORDS = ['go', 'good', 'good night', 'dog', 'cat', 'bank', 'bench', 'train'];
-const DAY_MS = 86_400_000;
 const CLOCK_ERRORS_MS = [0, 5000, -5000, DAY_MS, -DAY_MS, 365 * DAY_MS, -365 * DAY_MS];
 
 /** What the users of an account's devices did, for judging the outcome. */

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import { MODEL_ROUTE_TIMEOUT_MS, nothing, type Contract } from '../contract';
-
-const TRAVEL_MS = 5000;
-
-/** The server gives up on the model just before the app would, so that the app hears why. */
-export const PRACTICE_TIMEOUT_MS = MODEL_ROUTE_TIMEOUT_MS - TRAVEL_MS;
+import { nothing, type Contract } from '../contract';
 
 export const practiceStatusContract = {
   method: 'get',

@@ -2,13 +2,13 @@ import { DEFAULT_PROFILE } from '@wordwren/core';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { logIn, newEmail, register, tokenWorks } from '@/test/support/accounts';
+import { MINUTE_MS } from '@/test/support/durations';
 import { codeIn, startMailServer } from '@/test/support/mail-server';
 import { startTestServer } from '@/test/support/test-server';
 
 import { createLog } from '../log';
 import { PASSWORD_TRIES } from './limits';
 
-const MINUTE_MS = 60_000;
 const PATIENCE_MS = 30_000;
 
 let mail, server, email, firstToken;

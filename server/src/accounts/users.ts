@@ -1,6 +1,7 @@
 import type { Profile, User } from '@wordwren/core';
 
 import { queryOne, type Queryable } from '../database/pool';
+import { ApiError } from '../http/api-error';
 
 export const PROFILE_COLUMNS: Record<keyof Profile, string> = {
   nativeLang: 'native_lang',
@@ -35,7 +36,7 @@ export function toUser({ proUntil, createdAt, ...fields }: UserRow, now: Date): 
   };
 }
 
-export type NewUser = { email: string | null; passwordHash: string | null; profile: Profile };
+type NewUser = { email: string | null; passwordHash: string | null; profile: Profile };
 
 export async function insertUser(
   db: Queryable,
@@ -51,6 +52,16 @@ export async function insertUser(
     values,
   );
   return toUser(row, now);
+}
+
+/** Makes the transactions that change a user's cards or XP take turns. */
+export async function lockUser(tx: Queryable, userId: string, now: Date): Promise<User> {
+  const { rows } = await tx.query<UserRow>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
+  if (!rows[0]) throw new ApiError('unauthenticated', 'This account has been deleted.');
+  return toUser(rows[0], now);
 }
 
 /** Every table with a user's rows cascades from `users`. */

@@ -7,9 +7,9 @@ import type {
   Profile,
 } from '@wordwren/core';
 
-export type DeckNews = { kind: 'favoriteDeck'; deckId: string; deckName: string; newCards: number };
+type DeckNews = { kind: 'favoriteDeck'; deckId: string; deckName: string; newCards: number };
 
-export type LeagueNews = {
+type LeagueNews = {
   kind: 'league';
   rank: number;
   outcome: LeagueOutcome;

@@ -3,7 +3,7 @@ import {
   streakReminderWording,
   type NoticeMessage,
   type NoticeWording,
-  type Profile,
+  type ProfileLanguages,
 } from '@wordwren/core';
 
 import { wordOfDay } from '../dictionary/starter/word-of-day';
@@ -39,9 +39,10 @@ const SPANISH: typeof ENGLISH = {
   },
 };
 
-type Reader = Pick<Profile, 'nativeLang' | 'targetLang'>;
-
-function wordingOf(notice: News | DailyNotice, { nativeLang, targetLang }: Reader): NoticeWording {
+function wordingOf(
+  notice: News | DailyNotice,
+  { nativeLang, targetLang }: ProfileLanguages,
+): NoticeWording {
   const text = nativeLang === 'es' ? SPANISH : ENGLISH;
   switch (notice.kind) {
     case 'streak':
@@ -62,6 +63,6 @@ function wordingOf(notice: News | DailyNotice, { nativeLang, targetLang }: Reade
   }
 }
 
-export function toMessage(notice: News | DailyNotice, reader: Reader): NoticeMessage {
+export function toMessage(notice: News | DailyNotice, reader: ProfileLanguages): NoticeMessage {
   return { ...wordingOf(notice, reader), subject: noticeSubjectSchema.parse(notice) };
 }

@@ -1,4 +1,4 @@
-import { PRACTICE_TIMEOUT_MS, userText, type Level, type Profile } from '@wordwren/core';
+import { MODEL_ROUTE_TIMEOUT_MS, userText, type Level, type Profile } from '@wordwren/core';
 import type { z } from 'zod';
 
 import type { ModelRequest, ModelServer } from '../engines/model-server/model-server';
@@ -6,6 +6,10 @@ import { languageName } from '../engines/model-server/prompt';
 import { ApiError } from '../http/api-error';
 
 const TEMPERATURE = 0.7;
+const TRAVEL_MS = 5000;
+
+/** The server gives up on the model just before the app would, so that the app hears why. */
+export const PRACTICE_TIMEOUT_MS = MODEL_ROUTE_TIMEOUT_MS - TRAVEL_MS;
 
 const LEVEL_GUIDES: Record<Level, string> = {
   A1: 'Use very short sentences, the present tense and only the commonest words.',

@@ -1,12 +1,11 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { WEEK_MS } from '@/test/support/durations';
 import { startProgressServer, type ProgressServer } from '@/test/support/progress-server';
 
 import { localDateIn } from '../clock';
 import { startLeagueJobs } from './jobs';
 import { settleLeagues } from './settle-leagues';
-
-const WEEK_MS = 7 * 24 * 3600_000;
 
 let server: ProgressServer;
 

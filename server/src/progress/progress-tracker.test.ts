@@ -3,11 +3,10 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { findCard } from '@/db/card-list';
 import { deleteDeck } from '@/db/decks';
 import { gradeCard, undoGrade } from '@/db/grades';
+import { DAY_MS } from '@/test/support/durations';
 import { startProgressServer, type ProgressServer } from '@/test/support/progress-server';
 import { createStudyingDevice } from '@/test/support/studying-device';
 import { createDevice } from '@/test/support/test-device';
-
-const DAY_MS = 24 * 3600_000;
 
 let server: ProgressServer;
 let learner;

@@ -1,9 +1,9 @@
 import type { ReviewDay, User } from '@wordwren/core';
 
+import { lockUser } from '../accounts/users';
 import type { Queryable } from '../database/pool';
 import type { Infrastructure } from '../infrastructure';
 import type { Notifier } from '../notices/notifier';
-import { lockUser } from '../sync/sync-state';
 import { unlockAchievements } from './achievements';
 import { updateLeagueEntry } from './league-membership';
 import { payForActivity, payForReviews, type Activity } from './xp-events';
@@ -34,7 +34,7 @@ export function createProgressTracker(
   return {
     async awardXp(tx, user, activity) {
       const now = clock.now();
-      await lockUser({ tx, userId: user.id }, now);
+      await lockUser(tx, user.id, now);
       const xp = await payForActivity(tx, user, activity, now);
       await updateLeagueEntry(tx, user.id, now);
       await announceAchievements(tx, user, now);
@@ -43,7 +43,7 @@ export function createProgressTracker(
 
     async recordStudy(tx, user, days) {
       const now = clock.now();
-      await lockUser({ tx, userId: user.id }, now);
+      await lockUser(tx, user.id, now);
       if (days.length > 0) {
         await payForReviews(tx, user, days, now);
         await updateLeagueEntry(tx, user.id, now);

@@ -137,6 +137,19 @@ test('a sync cannot set Pro', async () => {
   expect(rows).toMatchObject([{ level: 'C1', pro_until: null }]);
 });
 
+test('a sync cannot set XP, the streak, a league place or the tutor’s allowance', async () => {
+  const readAll = () =>
+    Promise.all(
+      ['/progress', '/league', '/practice'].map(
+        async (path) => (await account.http.get(path).expect(200)).body,
+      ),
+    );
+  const before = await readAll();
+  const fields = { todayXp: 50, weeklyXp: 50, streak: { current: 9 }, freeMessagesLeft: 99 };
+  await post([{ kind: 'profile.set', fields, stamp: 1 }]).expect(200);
+  expect(await readAll()).toEqual(before);
+});
+
 test('deleting leaves marks with no text, and the logs', async () => {
   const { deck } = await syncSecrets();
   await deleteDeck(device.db, deck.id);

@@ -1,12 +1,12 @@
 import { syncContract, type SyncReply } from '@wordwren/core';
 
+import { lockUser } from '../accounts/users';
 import { inTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { route, type Call, type Route } from '../http/route';
 import { countChangedDays, favoriteDeckNotices } from './effects';
 import { pullRows } from './pull';
 import { pushChanges } from './push';
-import { lockUser } from './sync-state';
 
 /** A large account's first sync takes over a hundred requests. */
 const SYNCS_PER_MINUTE = 600;
@@ -18,7 +18,8 @@ async function answerSync(
 ): Promise<SyncReply> {
   const owner = { tx, userId };
   const now = clock.now();
-  const storedUser = await lockUser(owner, now);
+  // Were two syncs to overlap, a row could appear behind a cursor.
+  const storedUser = await lockUser(tx, userId, now);
 
   const { batch, state, namedIds, refused } = await pushChanges(owner, input.changes, now);
   const user = { ...storedUser, ...batch.changedProfile };

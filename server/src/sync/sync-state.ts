@@ -1,7 +1,6 @@
-import type { Profile, User } from '@wordwren/core';
+import type { Profile } from '@wordwren/core';
 
-import { PROFILE_COLUMNS, toUser, USER_COLUMNS, type UserRow } from '../accounts/users';
-import { ApiError } from '../http/api-error';
+import { PROFILE_COLUMNS } from '../accounts/users';
 import { queryOwned, type Owner } from './tables';
 
 export type SyncState = {
@@ -10,17 +9,6 @@ export type SyncState = {
   stampCap: number;
   profileStamps: Partial<Record<keyof Profile, number>>;
 };
-
-/** Makes a user's syncs take turns, so that no row can appear behind a cursor. */
-export async function lockUser({ tx, userId }: Owner, now: Date): Promise<User> {
-  const {
-    rows: [row],
-  } = await tx.query<UserRow>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
-    userId,
-  ]);
-  if (!row) throw new ApiError('unauthenticated', 'This account has been deleted.');
-  return toUser(row, now);
-}
 
 export async function readSyncState(owner: Owner): Promise<SyncState> {
   const [state] = await queryOwned<SyncState>(

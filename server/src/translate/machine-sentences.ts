@@ -1,4 +1,4 @@
-import { cleanText, warningsFor, type LanguagePair } from '@wordwren/core';
+import { cleanText, hasSomethingToSay, warningsFor, type LanguagePair } from '@wordwren/core';
 import { LRUCache } from 'lru-cache';
 
 import type { SentenceEngine, Translator } from '../engines/translator/translator';
@@ -25,7 +25,7 @@ function toBatches(sentences: string[]): string[][] {
 
 function checkedAnswer(engine: SentenceEngine, sentence: string, output = ''): SentenceAnswer {
   const translatedText = cleanText(output);
-  if (!/[\p{L}\p{N}]/u.test(translatedText))
+  if (!hasSomethingToSay(translatedText))
     throw new ApiError('engine_failed', 'The translator gave no words for this text.');
   const warnings = engine.warning ? [engine.warning] : warningsFor(sentence, translatedText);
   return { translatedText, origin: engine.origin, warnings };

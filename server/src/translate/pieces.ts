@@ -14,7 +14,7 @@ const OPENING = new RegExp(String.raw`^(?:\s|${BULLET}|${EMOJI})*`, 'v');
 const DECORATION = new RegExp(String.raw`(?:\s|${EMOJI})+`, 'gv');
 
 /** A sentence as an engine should see it, and what is carried around the engine. */
-export type Piece = {
+type Piece = {
   before: string;
   /** Empty where there is nothing to translate. */
   sentence: string;

@@ -1,17 +1,12 @@
 import { tz } from '@date-fns/tz';
-import {
-  addLocalDays,
-  FREE_MESSAGES_PER_DAY,
-  PRACTICE_TIMEOUT_MS,
-  type LocalDate,
-  type User,
-} from '@wordwren/core';
+import { addLocalDays, FREE_MESSAGES_PER_DAY, type LocalDate, type User } from '@wordwren/core';
 import { addMilliseconds, parseISO } from 'date-fns';
 
 import { localDateIn } from '../clock';
 import { inTransaction, queryOne, type Queryable } from '../database/pool';
 import { ApiError } from '../http/api-error';
 import type { Infrastructure } from '../infrastructure';
+import { PRACTICE_TIMEOUT_MS } from '../practice/ask-for-learner';
 
 /** If the server dies while a message waits, its place comes back after this long. */
 const WAITING_HOLD_MS = 2 * PRACTICE_TIMEOUT_MS;
@@ -19,7 +14,7 @@ const WAITING_HOLD_MS = 2 * PRACTICE_TIMEOUT_MS;
 type TutorDay = { date: LocalDate; endsAt: Date };
 
 /** One message's place in the day's allowance. */
-export type Reservation = { spend(tx: Queryable): Promise<unknown>; release(): Promise<unknown> };
+type Reservation = { spend(tx: Queryable): Promise<unknown>; release(): Promise<unknown> };
 
 function dayIn(timezone: string, date: LocalDate): TutorDay {
   return { date, endsAt: new Date(parseISO(addLocalDays(date, 1), { in: tz(timezone) })) };

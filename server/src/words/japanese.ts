@@ -12,7 +12,7 @@ const LINKING_PARTICLES = ['て', 'で', 'ば'];
 const CHUNK = /[^、。\n\u{10000}-\u{10FFFF}]{1,80}[、。]?|./gsu;
 
 /** A word with its endings, such as 食べ, まし and た. The first token holds its `basic_form`. */
-export type JapaneseWord = { span: Span; tokens: IpadicFeatures[] };
+type JapaneseWord = { span: Span; tokens: IpadicFeatures[] };
 
 let tokeniser: Promise<Tokenizer<IpadicFeatures>> | undefined;
 

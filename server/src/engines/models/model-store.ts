@@ -15,8 +15,7 @@ const RETRY_DOWNLOAD_AFTER_MINUTES = 5;
 const LOADING_RETRY_SECONDS = 2;
 
 /** `missing` means that `MODELS_DIR` lacks a file, which no download will bring. */
-export type ModelStatus =
-  { state: 'ready'; folder: string } | { state: 'loading' | 'failed' | 'missing' };
+type ModelStatus = { state: 'ready'; folder: string } | { state: 'loading' | 'failed' | 'missing' };
 
 /** The catalogue of models, and their weights on disk. */
 export type ModelStore = {

@@ -1,4 +1,4 @@
-import { hasStuckRepeat, type Language } from '@wordwren/core';
+import { hasSomethingToSay, hasStuckRepeat, type Language } from '@wordwren/core';
 
 import { ApiError } from '../../http/api-error';
 import { inUsualScript } from '../../words/usual-script';
@@ -14,7 +14,7 @@ function spokenWords(transcript: string): string {
   const words = transcript.replace(SOUND_NOTE, ' ').replace(/\s+/g, ' ').trim();
   if (hasStuckRepeat(words, STUCK_REPEATS))
     throw new ApiError('engine_failed', 'The recording was not understood. Try again.');
-  return /[\p{L}\p{N}]/u.test(words) ? words : '';
+  return hasSomethingToSay(words) ? words : '';
 }
 
 /** Takes an m4a, webm or wav file to its words. Silence gives empty text. */
