@@ -94,6 +94,7 @@ describe('an inflected form', () => {
     ['噛みました', 'ja-en', '噛む'],
     ['gave up', 'en-es', 'give up'],
     ['trucks', 'en-es', 'truck'],
+    ['shutting', 'en-es', 'shut'],
   ])('shows its base, and leaves translating to an engine: %s', async (form, pair, base) => {
     expect((await entries(form, pair))[0]).toMatchObject({ word: base, inflectedForm: form });
     expect(await answer(form, pair)).toBeNull();

@@ -65,10 +65,9 @@ function outclasses(other: RankedEntry, entry: RankedEntry): boolean {
 }
 
 function likeliestFirst(entries: RankedEntry[], { word: typed, lang }: LookUp): RankedEntry[] {
-  // The sentences count "found" and "building" as verbs, so they cannot vouch for English entries.
-  const ownEntryIsInUse =
-    lang === 'en' ||
-    entries.some(({ inflectedForm, senses }) => !inflectedForm && senses[0]?.exampleIds.length);
+  const ownEntryIsInUse = entries.some(
+    ({ inflectedForm, senses }) => !inflectedForm && senses[0]?.exampleIds.length,
+  );
   const rankOf = ({ word, score, inflectedForm }: RankedEntry) => {
     const asTyped = score - caseHandicap(typed, word, lang);
     return inflectedForm ? scoreAsBase(asTyped, ownEntryIsInUse) : asTyped;

@@ -12,7 +12,7 @@ const IDEAL_LENGTH = 30;
 /** Names, quotations and numbers. */
 const DISTRACTION = / [A-Z][a-z]|^Tom|"|\d+/g;
 const DISTRACTION_COST = 8;
-const MIN_WORDS = 3;
+const MIN_WORDS = 2;
 const MAX_LENGTH = 100;
 /** More than are shown, so that two languages have a chance of sharing one. */
 const EXAMPLES_A_PAIR = 60;

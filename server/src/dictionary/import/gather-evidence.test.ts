@@ -5,6 +5,7 @@ import { createScratchFolder } from '@/test/support/scratch-folder';
 
 import { readLanguage } from '../sources/read-language';
 import { gatherEvidence } from './gather-evidence';
+import { inflectionsIn } from './listed-forms';
 import { pairRows } from './pair-rows';
 
 // prettier-ignore
@@ -16,7 +17,11 @@ const VERBS = [
 async function evidenceOf(lines, otherFiles = {}) {
   const folder = createScratchFolder({ ...dictionaryFiles('es', lines), ...otherFiles });
   onTestFinished(folder.remove);
-  return gatherEvidence(await readLanguage(folder.path, 'es'));
+  const inflections = [];
+  const sources = await readLanguage(folder.path, 'es', async (lists) => {
+    for await (const rows of inflectionsIn(lists, 'es')) inflections.push(...rows);
+  });
+  return gatherEvidence(sources, async () => inflections);
 }
 
 it('learns an ending that many words take, and no other', async () => {
@@ -33,13 +38,21 @@ it('learns an ending that many words take, and no other', async () => {
   expect(examples.idsByPair.size).toBe(VERBS.length);
 });
 
-it('drops an auxiliary that is listed among the forms of every verb', async () => {
+it('learns a rarer ending from verbs with long stems', async () => {
+  const verbs = VERBS.filter(([english]) => ['cook', 'walk', 'swim'].includes(english));
   const { forms } = await evidenceOf({
-    glosses: VERBS.map(([english, stem]) =>
-      glossLine(`${stem}ar|haber|${stem}o`, { verb: [english] }),
-    ),
+    translations: verbs.map(([english, stem]) => `${english} {v} :: ${stem}ar`),
+    sentences: verbs.map(([english, stem]) => [`I ${english}.`, `${stem}o.`]),
   });
-  expect([...forms].map(({ form }) => form)).toEqual(VERBS.map(([, stem]) => `${stem}o`));
+  expect(forms.map(({ form }) => form).sort()).toEqual(['camino', 'cocino']);
+});
+
+it('takes the other genders in a list of translations for forms', async () => {
+  const { forms, pairs } = await evidenceOf({
+    translations: ['that {determiner} :: ese {m}, esa {f}, aquel {m}, aquella {f}'],
+  });
+  expect(pairs.map(({ word }) => word.text)).toEqual(['ese', 'aquel']);
+  expect(forms.map(({ form, base }) => `${form} ${base}`)).toEqual(['esa ese', 'aquella aquel']);
 });
 
 it('counts a sentence for the part of speech that it uses', async () => {

@@ -5,19 +5,24 @@ import { chooseExamples, type Examples } from './choose-examples';
 import { collectPairs } from './collect-pairs';
 import { buildCorpus } from './corpus';
 import { learnForms } from './learn-forms';
-import { listedForms } from './listed-forms';
+import { otherForms } from './listed-forms';
 import type { Pair } from './pair-table';
 import { WordFinder } from './word-finder';
 
 export type Evidence = { pairs: Pair[]; forms: FormRow[]; examples: Examples };
 
 /** Turns a language's three sources into pairs of words, with their forms and examples. */
-export async function gatherEvidence(sources: LanguageSources): Promise<Evidence> {
+export async function gatherEvidence(
+  sources: LanguageSources,
+  findInflections: (texts: string[]) => Promise<FormRow[]>,
+): Promise<Evidence> {
   const table = collectPairs(sources);
   const corpus = await buildCorpus(sources, table);
 
-  const listed = listedForms(sources, table);
-  for (const { form, base, inflected } of listed) {
+  const isTranslated = ({ base }: FormRow) => table.words.has(base);
+  const inflections = await findInflections([...corpus.vocabulary.tokens.keys()]);
+  const listed = otherForms(sources).filter(isTranslated);
+  for (const { form, base, inflected } of [...inflections.filter(isTranslated), ...listed]) {
     if (inflected) corpus.vocabulary.addBase(form, base);
   }
   const learnt = learnForms(corpus, table);

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { dictionaryFiles } from '@/test/support/dictionary-files';
+import { dictionaryFiles, glossLine } from '@/test/support/dictionary-files';
 import { lookUpsOn } from '@/test/support/look-up';
 import { startLoopbackServer } from '@/test/support/loopback-server';
 import { createScratchFolder } from '@/test/support/scratch-folder';
@@ -69,6 +69,24 @@ describe('an import', () => {
     Object.assign(mirror, working);
     await Promise.all([importLanguage(db, mirror.url, 'es'), importLanguage(db, mirror.url, 'es')]);
     expect((await db.query('SELECT word FROM dictionary_pairs')).rows).toEqual([{ word: 'tejón' }]);
+  });
+
+  it('keeps the listed forms, but not an auxiliary that every verb lists', async () => {
+    const [mirror, { db }] = [await startMirror(), await startServer()];
+    const stems = ['bail', 'camin', 'cant', 'cocin', 'grit', 'nad', 'pint', 'salt', 'viaj'];
+    mirror.files = dictionaryFiles('es', {
+      glosses: stems.map((stem) => glossLine(`${stem}ar|haber|${stem}o`, { verb: ['to act'] })),
+    });
+    await importLanguage(db, mirror.url, 'es');
+
+    mirror.send = (response, content) =>
+      content.includes('haber')
+        ? response.write(content, () => response.destroy())
+        : response.end(content);
+    await expect(importLanguage(db, mirror.url, 'es')).rejects.toThrow();
+
+    const { rows } = await db.query('SELECT form FROM dictionary_forms ORDER BY form');
+    expect(rows.map(({ form }) => form)).toEqual(stems.map((stem) => `${stem}o`));
   });
 
   it('runs from the command line, and names what it could not do', async () => {

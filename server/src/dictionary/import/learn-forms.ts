@@ -21,7 +21,9 @@ const SENTENCES_A_TOKEN = 20;
 /** The least share of a token's sentences whose English must have the base's meaning. */
 const MIN_AGREEMENT = 0.3;
 /** How many words must change in the same way. A headword is more likely derived than inflected. */
-const MIN_SUPPORT = { unknownToken: 6, headword: 30 };
+const MIN_SUPPORT = { longVerb: 2, unknownToken: 6, headword: 30 };
+/** Verbs have too many endings for each to be common, so a stem this long vouches for them. */
+const LONG_STEM_LENGTH = 5;
 
 type Guess = { form: string; base: string; pattern: string; agreement: number };
 
@@ -70,6 +72,15 @@ function guessBases(form: string, sentences: CorpusSentence[], lang: Language): 
   return guesses;
 }
 
+function supportNeeded({ form, base, pattern }: Guess, headwords: Set<string>): number {
+  if (headwords.has(form)) return MIN_SUPPORT.headword;
+  const [formStem, baseStem] = [form, base].map((text) =>
+    looseKey(text).slice(0, LONG_STEM_LENGTH),
+  );
+  const isLongVerb = pattern.startsWith('verb') && formStem === baseStem;
+  return isLongVerb ? MIN_SUPPORT.longVerb : MIN_SUPPORT.unknownToken;
+}
+
 /**
  * Finds the inflections that the sources do not list. A token is a form of a word if it has the
  * word's stem, its sentences have the word's meaning, and several words change in the same way.
@@ -88,10 +99,7 @@ export function learnForms(corpus: Corpus, { words }: PairTable): FormRow[] {
   );
   const support = ({ pattern }: Guess) => wordCounts.get(pattern) ?? 0;
   const likeliestFirst = guesses
-    .filter(
-      (guess) =>
-        support(guess) >= MIN_SUPPORT[headwords.has(guess.form) ? 'headword' : 'unknownToken'],
-    )
+    .filter((guess) => support(guess) >= supportNeeded(guess, headwords))
     .sort((a, b) => b.agreement - a.agreement || support(b) - support(a));
   return uniqueBy(likeliestFirst, ({ form }) => form).map(({ form, base }) => ({
     form,

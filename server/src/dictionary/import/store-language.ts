@@ -1,17 +1,12 @@
-import { pipeline } from 'node:stream/promises';
-
 import type { Language } from '@wordwren/core';
-import type { Pool, PoolClient } from 'pg';
-import { from as copyFrom } from 'pg-copy-streams';
+import type { PoolClient } from 'pg';
 
-import { inTransaction } from '../../database/pool';
 import type { FormRow, PairRow, SentenceRow } from '../full/rows';
 import { looseKey, loosen } from '../word-keys';
+import { copyRows, type Table } from './copy-rows';
 
-const CHUNK_LENGTH = 65_536;
-
-type Cell = string | number | boolean | object | null;
-type Table<Row> = { name: string; columns: Record<string, (row: Row) => Cell> };
+/** A "form" of more words than this is an auxiliary, a counter or a table heading. */
+const MAX_BASES = 8;
 
 const PAIRS: Table<PairRow> = {
   name: 'dictionary_pairs',
@@ -53,52 +48,43 @@ const SENTENCES: Table<SentenceRow> = {
   },
 };
 
-function csvField(cell: Cell): string {
-  if (cell === null) return '';
-  const text = typeof cell === 'string' ? cell : JSON.stringify(cell);
-  return `"${text.replaceAll('"', '""')}"`;
-}
-
-function* csvChunks<Row>(lang: Language, { columns }: Table<Row>, rows: Iterable<Row>) {
-  const readers = Object.values(columns);
-  let chunk = '';
-  for (const row of rows) {
-    chunk += `${lang},${readers.map((read) => csvField(read(row))).join(',')}\n`;
-    if (chunk.length < CHUNK_LENGTH) continue;
-    yield chunk;
-    chunk = '';
+export async function clearLanguage(tx: PoolClient, lang: Language): Promise<void> {
+  // Locks the row, so that two imports of one language take turns.
+  await tx.query(
+    'INSERT INTO dictionary_languages VALUES ($1) ON CONFLICT (lang) DO UPDATE SET lang = $1',
+    [lang],
+  );
+  for (const { name } of [PAIRS, FORMS, SENTENCES]) {
+    await tx.query(`DELETE FROM ${name} WHERE lang = $1`, [lang]);
   }
-  yield chunk;
 }
 
-async function replaceRows<Row>(
+/** A language can list millions, so they are stored as they are read and weeded afterwards. */
+export async function storeInflections(
   tx: PoolClient,
   lang: Language,
-  table: Table<Row>,
-  rows: Iterable<Row>,
+  inflections: AsyncIterable<FormRow[]>,
 ): Promise<void> {
-  const columns = ['lang', ...Object.keys(table.columns)].join(', ');
-  await tx.query(`DELETE FROM ${table.name} WHERE lang = $1`, [lang]);
-  const copy = tx.query(copyFrom(`COPY ${table.name} (${columns}) FROM STDIN (FORMAT csv)`));
-  await pipeline(csvChunks(lang, table, rows), copy);
+  await copyRows(tx, lang, FORMS, inflections);
+  await tx.query(
+    `WITH junk AS (
+       SELECT form_key, form FROM dictionary_forms WHERE lang = $1
+       GROUP BY form_key, form HAVING count(*) > $2
+     )
+     DELETE FROM dictionary_forms
+     WHERE lang = $1
+       AND form_key = ANY(ARRAY(SELECT form_key FROM junk))
+       AND form = ANY(ARRAY(SELECT form FROM junk))`,
+    [lang, MAX_BASES],
+  );
 }
 
-/** Replaces the language whole or not at all. Look-ups see the old rows until it is done. */
-export async function storeLanguage(
-  db: Pool,
+export async function storeEntries(
+  tx: PoolClient,
   lang: Language,
-  rows: { pairs: Iterable<PairRow>; forms: Iterable<FormRow>; sentences: Iterable<SentenceRow> },
+  rows: { pairs: Iterable<PairRow>; forms: FormRow[]; sentences: SentenceRow[] },
 ): Promise<void> {
-  await inTransaction(db, async (tx) => {
-    // Locks the row, so that two imports of one language take turns.
-    await tx.query(
-      'INSERT INTO dictionary_languages VALUES ($1) ON CONFLICT (lang) DO UPDATE SET lang = $1',
-      [lang],
-    );
-    await replaceRows(tx, lang, PAIRS, rows.pairs);
-    await replaceRows(tx, lang, FORMS, rows.forms);
-    await replaceRows(tx, lang, SENTENCES, rows.sentences);
-  });
-  // Until it has counted the new rows, the planner may read a whole language to find one word.
-  await db.query(`ANALYZE ${PAIRS.name} (lang, english_key, word_key)`);
+  await copyRows(tx, lang, PAIRS, [rows.pairs]);
+  await copyRows(tx, lang, FORMS, [rows.forms]);
+  await copyRows(tx, lang, SENTENCES, [rows.sentences]);
 }

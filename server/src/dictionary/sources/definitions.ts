@@ -1,4 +1,5 @@
 import type { PartOfSpeech } from '@wordwren/core';
+import leven from 'leven';
 
 import { isWordOf } from './spelling';
 
@@ -6,6 +7,7 @@ const MAX_TERM_WORDS = 4;
 const BRACKETS = /\((?:[^()]|\((?:[^()]|\([^()]*\))*\))*\)/;
 const LABEL = new RegExp(`^(?:${BRACKETS.source}:? *)+`);
 const ASIDE = new RegExp(` *(?:${BRACKETS.source}|\\[[^\\]]*\\])`, 'g');
+const BRACKETED_WORD = /(?<=^|[,;] )([a-z]{3,}) \(([a-z]{3,})\)(?=$|[,;])/g;
 
 const INFLECTION =
   /\b(plural|singular|participle|gerund|imperative|infinitive|indicative|subjunctive|possessive|feminine|masculine|neuter|comparative|superlative|inflection|inflected|conjugation|genitive|dative|accusative|(past|present|future) tense|\w+ (aspect|degree) of \S+$|^compound of)\b/i;
@@ -54,9 +56,16 @@ function dictionaryForm(term: string, partOfSpeech: PartOfSpeech): string {
   return bare;
 }
 
+/** The brackets in "grey (gray)" hold another spelling, not an aside. */
+function unbracketSpellings(definition: string): string {
+  return definition.replace(BRACKETED_WORD, (whole, word: string, other: string) =>
+    leven(word, other) === 1 ? `${word}, ${other}` : whole,
+  );
+}
+
 /** The English words and phrases that a definition offers as translations. */
 export function termsOf(definition: string, partOfSpeech: PartOfSpeech): string[] {
-  return definition
+  return unbracketSpellings(definition)
     .replace(ASIDE, '')
     .replace(/^.*: /, '')
     .split(/;|\. (?=[A-Z])/)

@@ -25,7 +25,6 @@ export type Headword = {
   /** As the file has it: for Chinese, in traditional characters. */
   listedAs: string;
   reading?: string;
-  forms: string[];
   definitions: Definition[];
   /** The words that this one is only a form or another spelling of. */
   pointers: Pointer[];
@@ -60,7 +59,10 @@ function parseItem(item: string, tag: string, lang: Language): Definition | Poin
 }
 
 /** Reads `headword|form|form`, a tab, then `<i>pos</i><br><ol><li>sense</li></ol>`. */
-export function parseGlosses(line: string, lang: Language): Headword | undefined {
+export function parseGlosses(
+  line: string,
+  lang: Language,
+): (Headword & { forms: string[] }) | undefined {
   const [head = '', body = ''] = line.split('\t');
   const [listedAs = '', ...forms] = head.split('|');
   const word = everydaySpelling(listedAs, lang);

@@ -12,11 +12,20 @@ const READING = /(?<= )\/(\S[^/]*)\//;
 /** Runs to the next comma that is outside a note or a reading. */
 const ITEM = new RegExp(`(?:${NOTE.source}|${READING.source}|[^,;،，、])+`, 'g');
 /** Written in place of a translation. */
-const REMARK = /\b(not used|not translated|no equivalent|usually|followed by|use the)\b/i;
+const REMARK =
+  /\b(not used|not translated|no equivalent|usually|followed by|use (the|either)|form of|subjunctive)\b/i;
+/** A sentence and its translation, given where grammar and no word carries the sense. */
+const WORKED_EXAMPLE = /[a-z] \w+[.?!]? [-–—] \P{Ll}/u;
+const GENDER_ENDING = /(?<=..)..?$/;
 const NYNORSK = /\[Nynorsk\].*?(?=\[Bokmål\]|$)/g;
 
 export type EnglishSense = { english: string; partOfSpeech: PartOfSpeech; gloss: string };
-type ListedTerm = Term & { usage: Usage; perfective: boolean; kana?: string };
+type ListedTerm = Term & {
+  usage: Usage;
+  perfective: boolean;
+  kana?: string;
+  otherGenders?: string[];
+};
 
 /** A sense with its translations, or with the English word under which they are listed. */
 export type TranslatedSense = EnglishSense & { terms: ListedTerm[]; see?: string };
@@ -42,7 +51,22 @@ function parseTerm(item: string, lang: Language): ListedTerm {
   };
 }
 
+/** In "este {m}, esta {f}", the second is a form of the first and no translation of its own. */
+function foldGenders(terms: ListedTerm[]): ListedTerm[] {
+  const bases: ListedTerm[] = [];
+  for (const { gender = 'm', ...term } of terms) {
+    if (gender === 'm' || bases.length === 0) {
+      bases.push(term);
+      continue;
+    }
+    const base = bases.find(({ text }) => term.text.startsWith(text.replace(GENDER_ENDING, '')));
+    if (base) base.otherGenders = [...(base.otherGenders ?? []), term.text];
+  }
+  return bases;
+}
+
 function parseTerms(list: string, partOfSpeech: PartOfSpeech, lang: Language): ListedTerm[] {
+  if (WORKED_EXAMPLE.test(list.replace(NOTE, ''))) return [];
   const terms = (list.replace(NYNORSK, '').match(ITEM) ?? [])
     .map((item) => parseTerm(item, lang))
     .filter(
@@ -52,10 +76,7 @@ function parseTerms(list: string, partOfSpeech: PartOfSpeech, lang: Language): L
   const distinct = uniqueBy(terms, ({ text }) => text).map(
     (term) => terms.find(({ text, reading }) => text === term.text && reading) ?? term,
   );
-  if (partOfSpeech === 'noun' || partOfSpeech === 'name') return distinct;
-  return distinct
-    .filter(({ gender }, position) => position === 0 || (gender ?? 'm') === 'm')
-    .map((term) => ({ ...term, gender: undefined }));
+  return partOfSpeech === 'noun' || partOfSpeech === 'name' ? distinct : foldGenders(distinct);
 }
 
 export function parseEnglishSense(line: string): EnglishSense | undefined {

@@ -33,6 +33,13 @@ describe('a line of translations', () => {
     expect(parseTranslations(`duck {n} (bird) :: ${list}`, lang).terms).toMatchObject(terms);
   });
 
+  it.each(['por favor; Would you sit down? - ¿Se sienta, por favor?', 'Conditional form of deber'])(
+    'takes no term from a note on grammar: %s',
+    (list) => {
+      expect(parseTranslations(`would {v} (in requests) :: ${list}`, 'es').terms).toEqual([]);
+    },
+  );
+
   it.each(['# Size :: 3 {n} :: x', '-ish {suffix} :: -oso', ''])('is skipped: %j', (line) => {
     expect(parseTranslations(line, 'es')).toBeUndefined();
   });
@@ -51,6 +58,7 @@ describe('a line of glosses', () => {
     ['noun', '(nautical) a rope, any of those that hold a sail up', ['rope'], 'technical'],
     ['noun', '(dated) a form of transport', ['form of transport'], 'rare'],
     ['noun', '(slang, vulgar) fish &amp; chips', ['fish & chips'], 'coarse'],
+    ['noun', 'mum (mom); mother (parent)', ['mum', 'mom', 'mother'], 'plain'],
     ['particle', 'Used to soften a request', [], 'plain'],
   ])('gives the terms of a %s: %s', (tag, sense, terms, usage) => {
     expect(parse(tag, sense).definitions).toMatchObject([{ terms, usage }]);

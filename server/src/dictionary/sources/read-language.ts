@@ -9,7 +9,7 @@ import {
   type EnglishSense,
   type TranslatedSense,
 } from './parse-translations';
-import { readRecords, sourceFilesOf } from './source-files';
+import { readRecords, sourceFilesOf, streamRecords } from './source-files';
 
 /** Their files are small, so a sense that they translate is a common one. */
 const WITNESS_LANGUAGES: Language[] = ['hi', 'id', 'ms', 'vi', 'fa', 'he', 'ko', 'da', 'tr', 'ro'];
@@ -25,7 +25,31 @@ export type LanguageSources = {
   sentences: Sentence[];
 };
 
-export async function readLanguage(source: string, lang: Language): Promise<LanguageSources> {
+export type FormList = { word: string; forms: string[] };
+type TakeForms = (lists: AsyncIterable<FormList>) => Promise<void>;
+
+async function readHeadwords(source: string, lang: Language, takeForms: TakeForms) {
+  const entries = streamRecords(source, sourceFilesOf(lang).glosses, (line) =>
+    parseGlosses(line, lang),
+  );
+  const headwords: Headword[] = [];
+  async function* formLists(): AsyncGenerator<FormList> {
+    for await (const { forms, ...headword } of entries) {
+      // Uncopied, its strings are slices that keep the whole line alive, forms and all.
+      headwords.push(structuredClone(headword));
+      yield { word: headword.word, forms };
+    }
+  }
+  await takeForms(formLists());
+  return headwords;
+}
+
+/** The glosses' lists of forms are not kept: `takeForms` must read them all as they stream past. */
+export async function readLanguage(
+  source: string,
+  lang: Language,
+  takeForms: TakeForms,
+): Promise<LanguageSources> {
   const files = sourceFilesOf(lang);
   const witnessFiles = WITNESS_LANGUAGES.flatMap((witness) => sourceFilesOf(witness).translations);
   const sentences = await readRecords(source, files.sentences, (line) =>
@@ -37,7 +61,7 @@ export async function readLanguage(source: string, lang: Language): Promise<Lang
     witnessed: await readRecords(source, witnessFiles, (line) =>
       line.includes('SEE: ') ? undefined : parseEnglishSense(line),
     ),
-    headwords: await readRecords(source, files.glosses, (line) => parseGlosses(line, lang)),
+    headwords: await readHeadwords(source, lang, takeForms),
     sentences: uniqueBy(sentences, ({ id }) => id)
       .sort((a, b) => a.id - b.id)
       .slice(0, MAX_SENTENCES),

@@ -63,13 +63,12 @@ async function download(url: string): Promise<Readable> {
   return Readable.fromWeb(response.body);
 }
 
-/** Streams the files, and keeps what `parseLine` makes of each line. */
-export async function readRecords<Parsed>(
+/** Yields what `parseLine` makes of each line of the files. */
+export async function* streamRecords<Parsed>(
   source: string,
   paths: string[],
   parseLine: (line: string) => Parsed | undefined,
-): Promise<Parsed[]> {
-  const records: Parsed[] = [];
+): AsyncGenerator<Parsed> {
   for (const path of paths.filter((candidate) => offers(source, candidate))) {
     const bytes = isAddress(source)
       ? await download(`${source}/${path}`)
@@ -82,8 +81,17 @@ export async function readRecords<Parsed>(
     );
     for await (const line of createInterface({ input, crlfDelay: Infinity })) {
       const record = parseLine(line.normalize('NFC'));
-      if (record) records.push(record);
+      if (record) yield record;
     }
   }
+}
+
+export async function readRecords<Parsed>(
+  source: string,
+  paths: string[],
+  parseLine: (line: string) => Parsed | undefined,
+): Promise<Parsed[]> {
+  const records: Parsed[] = [];
+  for await (const record of streamRecords(source, paths, parseLine)) records.push(record);
   return records;
 }
