@@ -1,6 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { PassThrough, pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
@@ -63,6 +62,17 @@ async function download(url: string): Promise<Readable> {
   return Readable.fromWeb(response.body);
 }
 
+/** In Node 24, `readline` throws if its input ends while a slow reader is far behind. */
+async function* linesOf(input: Readable): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const chunk of input.setEncoding('utf8')) {
+    const lines = `${unfinished}${chunk}`.split(/\r?\n/);
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  yield unfinished;
+}
+
 /** Yields what `parseLine` makes of each line of the files. */
 export async function* streamRecords<Parsed>(
   source: string,
@@ -79,7 +89,7 @@ export async function* streamRecords<Parsed>(
       path.endsWith('.gz') ? createGunzip() : new PassThrough(),
       () => {},
     );
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    for await (const line of linesOf(input)) {
       const record = parseLine(line.normalize('NFC'));
       if (record) yield record;
     }
