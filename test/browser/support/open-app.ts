@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DEFAULT_PROFILE, profileSchema, type Profile, type User } from '@wordwren/core';
 
-export type Visitor = { user?: User; token?: string; profile?: Partial<Profile> };
+type Visitor = { user?: User; token?: string; profile?: Partial<Profile> };
 
 /** Opens the app past onboarding: as the given account, or else as a guest. */
 export async function openApp(page: Page, url: string, { user, token, profile }: Visitor = {}) {

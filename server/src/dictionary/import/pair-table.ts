@@ -20,7 +20,7 @@ export type Word = {
 };
 
 /** The word's place among the translations of one English sense. */
-export type Listing = {
+type Listing = {
   gloss: string;
   position: number;
   usage: Usage;
