@@ -21,16 +21,18 @@ export async function findPairs(
 ): Promise<PairRow[]> {
   if (texts.length === 0) return [];
   const { key, score } = SIDES[side];
-  const { rows } = await db.query<PairRow>(
-    `SELECT english, word, part_of_speech AS "partOfSpeech", gender, reading, senses, definition,
+  // Naming the statement lets each connection reuse its plan.
+  const { rows } = await db.query<PairRow>({
+    name: `pairs-by-${side}`,
+    text: `SELECT english, word, part_of_speech AS "partOfSpeech", gender, reading, senses, definition,
             synonyms, english_synonyms AS "englishSynonyms", example_ids AS "exampleIds",
             from_english AS "fromEnglish", into_english AS "intoEnglish"
      FROM unnest($2::text[]) AS wanted, LATERAL (
        SELECT * FROM dictionary_pairs WHERE lang = $1 AND ${key} = wanted
        ORDER BY ${score} DESC, word, english LIMIT ${MAX_PAIRS_A_WORD}
      ) AS pair`,
-    [lang, unique(texts.map(looseKey))],
-  );
+    values: [lang, unique(texts.map(looseKey))],
+  });
   return rows;
 }
 
@@ -65,9 +67,10 @@ export async function findSentences(
   ids: number[],
 ): Promise<Map<number, SentenceRow>> {
   if (lang === 'en' || ids.length === 0) return new Map();
-  const { rows } = await db.query<SentenceRow>(
-    'SELECT id, english, text, forms FROM dictionary_sentences WHERE lang = $1 AND id = ANY($2)',
-    [lang, ids],
-  );
+  const { rows } = await db.query<SentenceRow>({
+    name: 'sentences',
+    text: 'SELECT id, english, text, forms FROM dictionary_sentences WHERE lang = $1 AND id = ANY($2)',
+    values: [lang, ids],
+  });
   return new Map(rows.map((row) => [row.id, row]));
 }
