@@ -23,6 +23,8 @@ export type Dictionary = {
   /** Whether the text is a word of the language, in any form. */
   knows(text: string, lang: Language): Promise<boolean>;
   entries(lookUp: LookUp, signal?: AbortSignal): Promise<Entry[]>;
+  /** Whether this server is yet to finish importing the language's full dictionary. */
+  isImporting(lang: Language): boolean;
 };
 
 /** A base's translation is not the translation of its inflected form. */
@@ -52,10 +54,12 @@ export function createDictionary(
   modelServer: ModelServer | null,
 ): Dictionary {
   const { db } = infrastructure;
-  const importIfMissing = createBackgroundImport(infrastructure);
+  const { importIfMissing, isImporting } = createBackgroundImport(infrastructure);
   const generate = modelServer && createEntryGenerator(modelServer);
 
   return {
+    isImporting,
+
     async translate({ text: word, sourceLang: lang, targetLang }) {
       [lang, targetLang].forEach(importIfMissing);
       const lookUp = { word, lang, targetLang };

@@ -8,7 +8,22 @@ import { hasLetters, splitWords } from '../words/split-words';
 import { translatePassage, type Sources } from './translate-passage';
 import { isWrongDirection } from './wrong-direction';
 
+const IMPORT_RETRY_SECONDS = 3;
+
 type Answer = Omit<Translation, 'words'>;
+
+/** A word must not be called unknown while the dictionary that may have it is on its way. */
+function failOrAwaitImport(
+  { dictionary }: Sources,
+  query: TranslationQuery,
+  cause: unknown,
+): never {
+  const isUnknown = cause instanceof ApiError && cause.code === 'no_translation';
+  if (!isUnknown || ![query.sourceLang, query.targetLang].some(dictionary.isImporting)) throw cause;
+  throw new ApiError('engine_loading', 'The dictionary is being imported. Try again shortly.', {
+    retryAfterSeconds: IMPORT_RETRY_SECONDS,
+  });
+}
 
 async function translateUnlisted(
   sources: Sources,
@@ -16,7 +31,9 @@ async function translateUnlisted(
   signal: AbortSignal,
 ): Promise<Answer> {
   if (!(await isWrongDirection(sources.dictionary, query)))
-    return translatePassage(sources, query, signal);
+    return translatePassage(sources, query, signal).catch((cause: unknown) =>
+      failOrAwaitImport(sources, query, cause),
+    );
   try {
     const answer = await translatePassage(sources, query, signal);
     return { ...answer, suggestedSourceLang: query.targetLang };

@@ -62,25 +62,35 @@ async function importOnce(infrastructure: Infrastructure, lang: Language, stop: 
   }
 }
 
-/** Gives a function to call whenever a language is used. It returns at once. */
-export function createBackgroundImport(infrastructure: Infrastructure): (lang: Language) => void {
+type BackgroundImport = {
+  /** Call it whenever a language is used. It returns at once. */
+  importIfMissing(lang: Language): void;
+  isImporting(lang: Language): boolean;
+};
+
+export function createBackgroundImport(infrastructure: Infrastructure): BackgroundImport {
   const { settings, clock, log } = infrastructure;
   const queue = new PQueue({ concurrency: 1 });
   const closing = new AbortController();
   const nextChecks = new Map<Language, number>();
+  const queued = new Set<Language>();
 
   infrastructure.onClose(() => {
     closing.abort();
     return queue.onIdle();
   });
 
-  return (lang) => {
+  function importIfMissing(lang: Language): void {
     const now = clock.now().getTime();
     if (now < (nextChecks.get(lang) ?? 0)) return;
     nextChecks.set(lang, now + CHECK_EVERY_MS);
     if (!offersWords(settings.DICTIONARY_SOURCE ?? PUBLIC_SOURCE, lang)) return;
-    queue
+    queued.add(lang);
+    void queue
       .add(() => importOnce(infrastructure, lang, closing.signal))
-      .catch((error: unknown) => log.warn({ error, lang }, 'Could not start a dictionary import'));
-  };
+      .catch((error: unknown) => log.warn({ error, lang }, 'Could not start a dictionary import'))
+      .finally(() => queued.delete(lang));
+  }
+
+  return { importIfMissing, isImporting: (lang) => queued.has(lang) };
 }

@@ -7,7 +7,7 @@ import { dictionaryFiles, glossLine } from '@/test/support/dictionary-files';
 import { lookUpsOn } from '@/test/support/look-up';
 import { startLoopbackServer } from '@/test/support/loopback-server';
 import { createScratchFolder } from '@/test/support/scratch-folder';
-import { createTestDependencies } from '@/test/support/test-server';
+import { createTestDependencies, startTestServer } from '@/test/support/test-server';
 
 import { createLog } from '../../log';
 import { importLanguage } from './import-language';
@@ -146,4 +146,22 @@ describe('the first use of a language', () => {
     clock.advance(10 * 60_000);
     await expect.poll(() => inSpanish('otter'), PATIENTLY).toBe('nutria');
   });
+});
+
+it('asks the caller of an unknown word to wait until the import has ended', async () => {
+  const mirror = await startMirror();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  mirror.send = (response, content) => void released.then(() => response.end(content));
+  const server = await startTestServer({ settings: { DICTIONARY_SOURCE: mirror.url } });
+  onTestFinished(server.close);
+  const translate = async (text) =>
+    (await server.guest.post('/translate').send({ text, sourceLang: 'en', targetLang: 'es' })).body;
+
+  expect((await translate('otter')).error.code).toBe('engine_loading');
+  release();
+  await expect
+    .poll(async () => (await translate('zork')).error.code, { ...PATIENTLY, interval: 500 })
+    .toBe('no_translation');
+  expect((await translate('otter')).translatedText).toBe('nutria');
 });
