@@ -70,8 +70,10 @@ export function createDevNotifications(apiUrl: string): DeviceNotifications {
       return { platform: 'android', token };
     },
     async setReminders(moments, message) {
-      const reminders = moments.map((moment) => ({ time: moment.getTime(), message }));
-      useSystem.setState({ reminders });
+      // A phone would have delivered these by now, so a new plan cannot take them back.
+      const due = useSystem.getState().reminders.filter(({ time }) => time <= Date.now());
+      const coming = moments.map((moment) => ({ time: moment.getTime(), message }));
+      useSystem.setState({ reminders: [...due, ...coming] });
     },
     async clearReminders() {
       useSystem.setState({ token: null, reminders: [] });

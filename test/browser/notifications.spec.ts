@@ -75,6 +75,8 @@ test.describe('with a server that cannot push', () => {
     await expect.poll(() => nextOwnReminder(page)).toBe(Date.parse('2027-06-11T19:00Z'));
 
     await page.clock.setSystemTime('2027-06-11T19:00Z');
+    // Coming back to the app on a new day plans the reminders again.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await button(banner(page), /^Time to practise/).click();
     await expect(openedTab(page)).toHaveAccessibleName('Home');
 
