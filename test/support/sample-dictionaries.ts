@@ -1,6 +1,6 @@
 import { dictionaryFiles, glossLine } from './dictionary-files';
 
-export const SAMPLE_LANGUAGES = ['es', 'fr', 'de', 'uk', 'ja', 'th', 'zh'] as const;
+export const SAMPLE_LANGUAGES = ['es', 'fr', 'de', 'uk', 'el', 'ja', 'th', 'zh'] as const;
 
 /** A few lines of our own for each language, in the formats of the public files. */
 export const SAMPLE_DICTIONARIES = {
@@ -26,6 +26,9 @@ export const SAMPLE_DICTIONARIES = {
       glossLine('darse cuenta', { verb: ['(idiomatic) to realize'] }),
       glossLine('foca|focas', { noun: ['seal'] }),
       glossLine('gallo', { noun: ['cock, rooster'] }),
+      glossLine('joderse', { verb: ['(vulgar) to go awry'] }),
+      glossLine('sentar|siento', { verb: ['(transitive) to seat', '(reflexive) to sit down'] }),
+      glossLine('sostén', { noun: ['bra (it supports the breasts)'] }),
       glossLine('sello|sellos', { noun: ['stamp', 'seal'] }),
       glossLine('susurrar|susurró|susurro', { verb: ['to whisper'] }),
       glossLine('susurro', { noun: ['murmur'] }),
@@ -44,6 +47,8 @@ export const SAMPLE_DICTIONARIES = {
     translations: ['seal {n} (a stamp in wax) :: sceau {m}', 'seal {n} (sea mammal) :: phoque {m}'],
     glosses: [
       glossLine('manger|mangé|mange|avoir + past participle', { verb: ['(transitive) to eat'] }),
+      glossLine('évanouir|évanouis', { verb: ['(reflexive) to faint'] }),
+      glossLine('vite fait, bien fait|vite fait', { phrase: ['in no time'] }),
       glossLine('bistro', { noun: ['small restaurant'] }),
       glossLine('bistrot', { noun: ['Alternative form of bistro'] }),
     ],
@@ -54,12 +59,20 @@ export const SAMPLE_DICTIONARIES = {
       glossLine('Termin', { noun: ['deadline'] }),
       glossLine('Frist', { noun: ['deadline'] }),
       glossLine('Imker', { noun: ['beekeeper (of either sex)', 'apiarist'] }),
+      glossLine('dennoch', { adv: ['still, nevertheless'] }),
       glossLine('Kröte', { noun: ['toad'] }),
       glossLine('Weg', { noun: ['path'] }),
       glossLine('weg', { adv: ['away'] }),
     ],
   }),
-  ...dictionaryFiles('uk', { glosses: [glossLine('строк|strok|стро́ки', { noun: ['deadline'] })] }),
+  ...dictionaryFiles('uk', {
+    glosses: [
+      glossLine('строк|strok|стро́ки', { noun: ['deadline'] }),
+      glossLine('ще', { adv: ['still'] }),
+      glossLine('однак', { adv: ['however, nevertheless, still'] }),
+    ],
+  }),
+  ...dictionaryFiles('el', { glosses: [glossLine('όραση', { noun: ['eyesight'] })] }),
   ...dictionaryFiles('ja', {
     translations: ['chew {v} (to grind with the teeth) :: 噛む /かむ, kamu/'],
     glosses: [

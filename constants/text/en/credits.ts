@@ -8,6 +8,7 @@ export const credits = {
     translations: 'Word translations',
     glosses: 'Definitions',
     sentences: 'Example sentences',
+    meanings: 'English synonyms',
     translating: 'Sentence translation',
     translatingMore: 'Translation of further languages',
     recognising: 'Speech recognition',

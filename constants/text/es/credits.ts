@@ -10,6 +10,7 @@ export const credits: Catalogue['credits'] = {
     translations: 'Traducciones de palabras',
     glosses: 'Definiciones',
     sentences: 'Frases de ejemplo',
+    meanings: 'Sinónimos en inglés',
     translating: 'Traducción de frases',
     translatingMore: 'Traducción de otros idiomas',
     recognising: 'Reconocimiento de voz',

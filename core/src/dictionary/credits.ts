@@ -1,5 +1,5 @@
 export type DataCredit = {
-  id: 'translations' | 'glosses' | 'sentences';
+  id: 'translations' | 'glosses' | 'sentences' | 'meanings';
   name: string;
   authors: string;
   url: string;
@@ -35,5 +35,13 @@ export const DICTIONARY_CREDITS: DataCredit[] = [
     url: 'https://tatoeba.org',
     licence: 'CC BY 2.0 FR',
     licenceUrl: 'https://creativecommons.org/licenses/by/2.0/fr/',
+  },
+  {
+    id: 'meanings',
+    name: 'WordNet',
+    authors: 'Princeton University',
+    url: 'https://wordnet.princeton.edu',
+    licence: 'WordNet License',
+    licenceUrl: 'https://wordnet.princeton.edu/license-and-commercial-use',
   },
 ];

@@ -38,8 +38,14 @@ describe('an imported word', () => {
     ['truck', 'en-es', 'camión'],
     ['gallo', 'es-en', 'rooster'],
     ['Imker', 'de-en', 'beekeeper'],
+    ['bra', 'en-es', 'sostén'],
   ])('holds back only slang and coarse answers: %s', async (word, pair, translatedText) => {
     expect(await answer(word, pair)).toMatchObject({ translatedText });
+  });
+
+  it('has no answer sooner than a vulgar one', async () => {
+    expect(await entries('go awry', 'en-es')).toEqual([]);
+    expect(await answer('joderse', 'es-en')).toMatchObject({ translatedText: 'go awry' });
   });
 
   it.each([
@@ -48,6 +54,8 @@ describe('an imported word', () => {
     ['Kroete', 'de-en', 'toad'],
     ['harbour', 'en-es', 'puerto'],
     ['to found', 'en-es', 'fundar'],
+    ['a hundred', 'en-es', 'cien'],
+    ['όρασή', 'el-en', 'eyesight'],
     ['Weg', 'de-en', 'path'],
     ['weg', 'de-en', 'away'],
     ['かむ', 'ja-en', 'chew'],
@@ -88,6 +96,8 @@ describe('an inflected form', () => {
   it.each([
     ['susurró', 'es-en', 'susurrar'],
     ['se dio cuenta', 'es-en', 'darse cuenta'],
+    ['me siento', 'es-en', 'sentarse'],
+    ["m'évanouis", 'fr-en', "s'évanouir"],
     ['la foca', 'es-en', 'foca'],
     ['mangé', 'fr-en', 'manger'],
     ['строки', 'uk-en', 'строк'],
@@ -112,6 +122,21 @@ describe('an inflected form', () => {
   });
 });
 
+describe('a reflexive verb', () => {
+  it('is given with its pronoun', async () => {
+    expect(await answer('sit down', 'en-es')).toMatchObject({ translatedText: 'sentarse' });
+    expect(await answer('faint', 'en-fr')).toMatchObject({ translatedText: "s'évanouir" });
+  });
+
+  it.each(['sentar', 'siento'])('follows the plain verb when %s is typed', async (word) => {
+    const found = await entries(word, 'es-en');
+    expect(found.map((entry) => [entry.word, ...firstTranslations(entry)])).toEqual([
+      ['sentar', 'seat'],
+      ['sentarse', 'sit down'],
+    ]);
+  });
+});
+
 describe('an entry with no meaning of its own', () => {
   it.each([
     ['bistrot', 'fr-en', 'small restaurant'],
@@ -125,6 +150,7 @@ describe('an entry with no meaning of its own', () => {
     ['からあげ', 'ja-en'],
     ['ส้มตำ', 'th-en'],
     ['avoir + past participle', 'fr-en'],
+    ['vite fait', 'fr-en'],
   ])('is left to the next step: %s', async (word, pair) => {
     expect(await entries(word, pair)).toEqual([]);
     expect(await answer(word, pair)).toBeNull();
@@ -141,6 +167,10 @@ describe('between two other languages', () => {
     expect([foca, sello].map(firstTranslations)).toEqual([['phoque'], ['sceau']]);
     expect(foca.senses[0].viaEnglish).toBeUndefined();
     expect(foca.examples.map(highlights)).toEqual([['foca', 'phoque']]);
+  });
+
+  it('prefers a translation that two English words lead to', async () => {
+    expect(await answer('dennoch', 'de-uk')).toMatchObject({ translatedText: 'однак' });
   });
 
   it('names the English word where they share no sense', async () => {

@@ -1,5 +1,6 @@
 import { unique, uniqueBy } from './collections';
 import type { FoundEntry, FoundSense, LookUp } from './found-entry';
+import { plainVerb } from './reflexives';
 import { ruleBases } from './rule-bases';
 import { exactKey, looseKey, loosen } from './word-keys';
 
@@ -44,6 +45,7 @@ function isSameEntry(a: FoundEntry, b: FoundEntry): boolean {
 /** The sources often file one meaning under two parts of speech, or two spellings. */
 function repeats(entry: FoundEntry, earlier: FoundEntry): boolean {
   if (entry.origin === 'starter' || entry.inflectedForm !== earlier.inflectedForm) return false;
+  if (plainVerb(entry.word, entry.lang) === earlier.word) return false;
   const [first = ''] = entry.senses.flatMap(textsOf);
   return earlier.senses.flatMap(textsOf).includes(first);
 }

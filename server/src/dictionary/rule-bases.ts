@@ -31,6 +31,7 @@ const RESPELLINGS: Partial<Record<Language, (text: string) => string>> = {
   // Wiktionary files most words under their American spelling.
   en: (text) =>
     text
+      .replace(/^a (?=(hundred|thousand|[bm]illion)$)/, '')
       .replace(/(?<=\w{3})our/, 'or')
       .replace(/(?<=\w{3}[iy])s(?=e$|ation)/, 'z')
       .replace(/(?<=\w{2})tre$/, 'ter'),

@@ -2,40 +2,40 @@ import type { Language } from '@wordwren/core';
 
 import type { Queryable } from '../../database/pool';
 import { japaneseWords } from '../../words/japanese';
+import { plainVerb, reflexiveVerb } from '../reflexives';
 import { ruleBases, type Base } from '../rule-bases';
 import { exactKey, looseKey } from '../word-keys';
 import { findForms } from './queries';
 
 const MAX_PHRASE_WORDS = 5;
-
-/** Dictionaries file "se dio cuenta" under "darse cuenta". */
-const REFLEXIVES: Partial<Record<Language, [phrase: RegExp, filedAs: string]>> = {
-  es: [/^(?:me|te|se|nos|os) (\S+r)(?= |$)/, '$1se'],
-  it: [/^(?:mi|ti|si|ci|vi) (\S+r)e(?= |$)/, '$1si'],
-  pt: [/^(?:me|te|se|nos) (\S+r)(?= |$)/, '$1-se'],
-  de: [/^(\S+n) (?:mich|dich|sich|uns|euch)$/, 'sich $1'],
-  fr: [/^(?:me|te|nous|vous) /, 'se '],
-};
-
-function filedAs(phrase: string, lang: Language): string {
-  const rule = REFLEXIVES[lang];
-  return rule ? phrase.replace(...rule) : phrase;
-}
+const AFTER_SPACE_OR_APOSTROPHE = /(?<=[ '])/;
 
 /** The text itself may be a listed form, or any one of its words may be. */
 async function listedBases(db: Queryable, text: string, lang: Language): Promise<Base[]> {
-  const words = text.split(' ');
+  const words = text.split(AFTER_SPACE_OR_APOSTROPHE);
   const parts = words.length > 1 && words.length <= MAX_PHRASE_WORDS ? words : [];
   const forms = await findForms(db, lang, [text, ...parts]);
   return forms.map((row) => {
     const place = parts.findIndex((part) => looseKey(part) === looseKey(row.form));
     if (place < 0) return row;
-    return {
-      form: parts.with(place, row.form).join(' '),
-      base: filedAs(parts.with(place, row.base).join(' '), lang),
-      inflected: row.inflected,
-    };
+    const phraseWith = (word: string) =>
+      parts.map((part, index) => (index === place ? part.replace(/\S+/, word) : part)).join('');
+    return { ...row, form: phraseWith(row.form), base: phraseWith(row.base) };
   });
+}
+
+/** "Levanto" and "me levanto" may each be a form of "levantar" or of "levantarse". */
+function otherVoices({ form, base, inflected }: Base, lang: Language): Base[] {
+  const plain = plainVerb(base, lang) ?? base;
+  const reflexive = reflexiveVerb(plain, lang);
+  if (reflexive === base) return [];
+  const verbs = plain === base ? [reflexive] : [reflexive, plain];
+  return verbs.map((verb) => ({
+    form,
+    base: verb,
+    inflected: inflected || plain !== base,
+    partOfSpeech: 'verb',
+  }));
 }
 
 async function japaneseBases(text: string): Promise<Base[]> {
@@ -47,8 +47,11 @@ async function japaneseBases(text: string): Promise<Base[]> {
 /** The words that the text may be a form or another spelling of. */
 export async function possibleBases(db: Queryable, typed: string, lang: Language): Promise<Base[]> {
   const text = exactKey(typed, lang);
+  const listed = lang === 'en' ? [] : await listedBases(db, text, lang);
+  const asTyped = { form: text, base: text, inflected: false };
   return [
-    ...(lang === 'en' ? [] : await listedBases(db, text, lang)),
+    ...listed,
+    ...[asTyped, ...listed].flatMap((base) => otherVoices(base, lang)),
     ...(lang === 'ja' ? await japaneseBases(text) : ruleBases(text, lang)),
   ];
 }

@@ -3,7 +3,7 @@ import type { Language, PartOfSpeech, Term } from '@wordwren/core';
 import type { Queryable } from '../../database/pool';
 import { groupBy } from '../collections';
 import type { Languages } from '../found-entry';
-import { isWorthShowing, scoreThroughEnglish } from '../ranking';
+import { isWorthShowing, scoreThroughEnglish, scoreWays } from '../ranking';
 import { findPairs } from './queries';
 import type { PairRow } from './rows';
 
@@ -105,8 +105,18 @@ async function onwardCandidates(db: Queryable, pairs: PairRow[], targetLang: Lan
     'english',
     links.map(({ english }) => english),
   );
-  return links.flatMap((link) => {
-    const candidates = throughEnglish(link, onward).sort((a, b) => b.score - a.score);
+  const ways = links.map((link) => throughEnglish(link, onward));
+  const waysTo = ({ head, translation }: Candidate) =>
+    ways.filter((candidates) =>
+      candidates.some(
+        (other) => other.head.text === head.text && other.translation.text === translation.text,
+      ),
+    ).length;
+
+  return ways.flatMap((ofLink) => {
+    const candidates = ofLink
+      .map((candidate) => ({ ...candidate, score: scoreWays(candidate.score, waysTo(candidate)) }))
+      .sort((a, b) => b.score - a.score);
     // The English word's other senses are not this word's.
     return candidates.filter(
       ({ gloss, viaEnglish }, _, [best]) => gloss === best?.gloss && viaEnglish === best.viaEnglish,

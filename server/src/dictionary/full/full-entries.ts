@@ -3,7 +3,7 @@ import type { Language } from '@wordwren/core';
 import type { Queryable } from '../../database/pool';
 import { groupBy } from '../collections';
 import type { FoundEntry, LookUp } from '../found-entry';
-import { caseHandicap, isWorthShowing, scoreAsBase } from '../ranking';
+import { caseHandicap, isWorthShowing, pronounHandicap, scoreAsBase } from '../ranking';
 import type { Base } from '../rule-bases';
 import { exactKey, looseKey } from '../word-keys';
 import { findCandidates, type Candidate } from './candidates';
@@ -68,8 +68,9 @@ function likeliestFirst(entries: RankedEntry[], { word: typed, lang }: LookUp): 
   const ownEntryIsInUse = entries.some(
     ({ inflectedForm, senses }) => !inflectedForm && senses[0]?.exampleIds.length,
   );
-  const rankOf = ({ word, score, inflectedForm }: RankedEntry) => {
-    const asTyped = score - caseHandicap(typed, word, lang);
+  const rankOf = ({ word, partOfSpeech, foundAs, score, inflectedForm }: RankedEntry) => {
+    const forPronoun = partOfSpeech === 'verb' ? pronounHandicap(foundAs, word, lang) : 0;
+    const asTyped = score - caseHandicap(typed, word, lang) - forPronoun;
     return inflectedForm ? scoreAsBase(asTyped, ownEntryIsInUse) : asTyped;
   };
   return entries

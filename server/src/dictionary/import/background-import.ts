@@ -12,7 +12,7 @@ import { offersWords, PUBLIC_SOURCE } from '../sources/source-files';
 
 /** Node's arguments. Under a heap limit, it collects garbage sooner and needs half the memory. */
 export const IMPORT_COMMAND = [
-  '--max-old-space-size=1280',
+  '--max-old-space-size=896',
   `--import=${TYPESCRIPT_LOADER}`,
   fileURLToPath(new URL('../import-command.ts', import.meta.url)),
 ];

@@ -1,4 +1,4 @@
-import { uniqueBy } from '../collections';
+import { groupBy, uniqueBy } from '../collections';
 import type { SentenceRow } from '../full/rows';
 import { isCoarse, isGrim } from '../sources/decency';
 import { dice, type Meeting } from './align';
@@ -38,18 +38,14 @@ function awkwardnessOf({ english }: CorpusSentence): number {
 }
 
 /** Picks short, clean sentences for each pair, the best first. */
-export function chooseExamples(
-  aligned: Map<Pair, Meeting[]>,
-  corpus: Corpus,
-  finder: WordFinder,
-): Examples {
+export function chooseExamples(aligned: Meeting[], corpus: Corpus, finder: WordFinder): Examples {
   const suitable = corpus.sentences.filter((sentence) => isSuitable(sentence, finder));
   const awkwardness = new Map(suitable.map((sentence) => [sentence, awkwardnessOf(sentence)]));
   const sentences = new Map<number, SentenceRow>();
   const idsByPair = new Map<Pair, number[]>();
 
-  for (const [pair, meetings] of aligned) {
-    if (dice(pair, pair.meetings) < MIN_DICE) continue;
+  for (const [pair, meetings] of groupBy(aligned, (meeting) => meeting.pair)) {
+    if (dice(pair, meetings.length) < MIN_DICE) continue;
     const chosen = uniqueBy(meetings, ({ sentence }) => sentence.text)
       .filter(({ sentence }) => awkwardness.has(sentence))
       .sort((a, b) => (awkwardness.get(a.sentence) ?? 0) - (awkwardness.get(b.sentence) ?? 0))

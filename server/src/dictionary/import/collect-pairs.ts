@@ -1,12 +1,11 @@
-import { scriptOf, type Language, type PartOfSpeech } from '@wordwren/core';
+import { scriptOf, type PartOfSpeech } from '@wordwren/core';
 
-import { groupBy, tally } from '../collections';
-import type { Headword } from '../sources/parse-glosses';
+import { groupBy, tally, uniqueBy } from '../collections';
+import type { Definition } from '../sources/parse-glosses';
 import type { EnglishSense, TranslatedSense } from '../sources/parse-translations';
 import type { LanguageSources } from '../sources/read-language';
 import { soundsLike } from '../sources/readings';
-import { citationForm } from '../sources/spelling';
-import { PairTable, type Pair } from './pair-table';
+import { PairTable, type Pair, type Word } from './pair-table';
 
 /** The two sets often file the other kinds of word under different parts of speech. */
 const DISTINCT_PARTS: PartOfSpeech[] = ['noun', 'verb', 'adjective'];
@@ -47,21 +46,19 @@ function listedAsOtherPart(pairs: Pair[], partOfSpeech: PartOfSpeech): Pair | un
 
 function addMentions(
   table: PairTable,
-  { word: headword, reading, definitions }: Headword,
-  lang: Language,
+  word: Word,
+  definitions: Definition[],
   onlyTransliterates: (term: string) => boolean,
 ): void {
+  if (definitions.length > word.definitions.length) word.definitions = definitions;
   for (const [partOfSpeech, senses] of groupBy(definitions, (sense) => sense.partOfSpeech)) {
-    const word = citationForm(headword, partOfSpeech, lang);
     senses.forEach((definition, sensePosition) => {
       definition.terms.forEach((term, termPosition) => {
         if (partOfSpeech !== 'name' && onlyTransliterates(term)) return;
         const pair =
-          listedAsOtherPart(table.between(term, word), partOfSpeech) ??
-          table.findOrAdd(term, word, partOfSpeech);
+          listedAsOtherPart(table.between(term, word.text), partOfSpeech) ??
+          table.findOrAdd(term, word.text, partOfSpeech);
         pair.mention ??= { definition, sensePosition, termPosition };
-        if (word === headword) pair.word.reading ??= reading;
-        if (definitions.length > pair.word.definitions.length) pair.word.definitions = definitions;
       });
     });
   }
@@ -70,9 +67,13 @@ function addMentions(
 /** Joins what the two Wiktionary sets say about each pair of words. */
 export function collectPairs(sources: LanguageSources): PairTable {
   const { lang, senses, witnessed, headwords } = sources;
-  const englishWords = new Set([...senses, ...witnessed].map(({ english }) => english));
+  const englishWords = groupBy(
+    uniqueBy([...senses, ...witnessed], senseKey),
+    ({ english }) => english,
+  );
   const spellings = new Set(headwords.map(({ word }) => word));
-  const table = new PairTable();
+  const table = new PairTable(lang);
+  for (const [text, ofWord] of englishWords) table.englishWord(text).senses = ofWord;
   addListings(table, sources);
   for (const headword of headwords) {
     const { word, reading = word } = headword;
@@ -81,8 +82,11 @@ export function collectPairs(sources: LanguageSources): PairTable {
       scriptOf(lang) !== 'Latn' &&
       !englishWords.has(term) &&
       (spellings.has(term) || soundsLike(term, reading));
-    addMentions(table, headword, lang, onlyTransliterates);
+    for (const [citedAs, definitions] of groupBy(headword.definitions, (sense) => sense.citedAs)) {
+      const cited = table.word(citedAs);
+      if (citedAs === word) cited.reading ??= headword.reading;
+      addMentions(table, cited, definitions, onlyTransliterates);
+    }
   }
-  for (const word of table.englishWords.values()) word.hasEntry = englishWords.has(word.text);
   return table;
 }

@@ -3,7 +3,7 @@ import type { Language } from '@wordwren/core';
 import { englishBases } from '../english-bases';
 import type { Sentence } from '../sources/parse-sentences';
 import type { LanguageSources } from '../sources/read-language';
-import { roleOf, type EnglishUse } from './english-role';
+import { asEnglishUse, type EnglishUse } from './english-role';
 import type { PairTable } from './pair-table';
 import { Vocabulary, type Token } from './vocabulary';
 import { WordFinder } from './word-finder';
@@ -27,7 +27,10 @@ export async function buildCorpus(sources: LanguageSources, table: PairTable): P
     tokenised.push({ sentence, englishTokens, tokens: await vocabulary.tokenise(sentence.text) });
   }
   for (const text of englishVocabulary.tokens.keys()) {
-    for (const { base } of englishBases(text)) englishVocabulary.addBase(text, base);
+    const bases = englishBases(text).map(({ base }) => base);
+    for (const base of bases) englishVocabulary.addBase(text, base);
+    // A word that Wiktionary leaves out may yet be learnt from the sentences.
+    table.englishWord(bases[0] ?? text);
   }
 
   const englishFinder = new WordFinder(table.englishWords.values(), englishVocabulary);
@@ -36,9 +39,7 @@ export async function buildCorpus(sources: LanguageSources, table: PairTable): P
     english,
     text,
     tokens,
-    englishUses: englishFinder
-      .usesIn(englishTokens)
-      .map((use) => Object.assign(use, { role: roleOf(use, englishTokens) })),
+    englishUses: englishFinder.usesIn(englishTokens).map((use) => asEnglishUse(use, englishTokens)),
   }));
   return { lang, sentences, vocabulary };
 }

@@ -24,6 +24,14 @@ async function evidenceOf(lines, otherFiles = {}) {
   return gatherEvidence(sources, async () => inflections);
 }
 
+const firstAnswerOf = (evidence, english) =>
+  [...pairRows(evidence)]
+    .filter((row) => row.english === english)
+    .sort((a, b) => b.fromEnglish - a.fromEnglish)[0].word;
+
+const meetingsOf = ({ pairs }) =>
+  pairs.map(({ english, word, meetings }) => `${english.text} ${word.text} ${meetings}`);
+
 it('learns an ending that many words take, and no other', async () => {
   const { forms, examples } = await evidenceOf({
     translations: VERBS.map(([english, stem]) => `${english} {v} :: ${stem}ar`),
@@ -74,6 +82,57 @@ it('prefers the sense that other languages translate too', async () => {
     { translations: ['crane {n} (bird) :: grulla', 'crane {n} (machine) :: grúa'] },
     dictionaryFiles('da', { translations: ['crane {n} (machine) :: kran'] }),
   );
-  const [best] = [...pairRows(evidence)].sort((a, b) => b.fromEnglish - a.fromEnglish);
-  expect(best.word).toBe('grúa');
+  expect(firstAnswerOf(evidence, 'crane')).toBe('grúa');
+});
+
+it('counts a verb with its pronoun as reflexive, unless that is the object', async () => {
+  const evidence = await evidenceOf({
+    glosses: [glossLine('afeitar|afeito|afeita', { verb: ['(transitive, reflexive) to shave'] })],
+    sentences: [
+      ['I shave daily.', 'Me afeito a diario.'],
+      ['He shaves at night.', 'Se afeita de noche.'],
+      ['The barber shaves me.', 'El barbero me afeita.'],
+    ],
+  });
+  expect(meetingsOf(evidence)).toEqual(['shave afeitar 1', 'shave afeitarse 2']);
+});
+
+it('learns a translation from the sentences only if a listed synonym vouches for it', async () => {
+  const evidence = await evidenceOf({
+    glosses: [glossLine('avión', { noun: ['airplane'] }), glossLine('cabeza', { noun: ['head'] })],
+    sentences: [
+      ['The plane is late.', 'El avión llega tarde.'],
+      ['I have a headache.', 'Me duele la cabeza.'],
+      ['Do you have a headache?', '¿Te duele la cabeza?'],
+    ],
+  });
+  expect(meetingsOf(evidence)).toEqual(['airplane avión 0', 'head cabeza 0', 'plane avión 1']);
+});
+
+it('takes an example from a longer phrase when the word has no other', async () => {
+  const evidence = await evidenceOf({
+    translations: ['minimum wage {n} :: salario mínimo', 'wage {n} :: salario'],
+    sentences: [
+      ['The minimum wage rose.', 'Subió el salario mínimo.'],
+      ['Wages are low.', 'Se gana poco.'],
+    ],
+  });
+  expect(meetingsOf(evidence)).toEqual(['minimum wage salario mínimo 1', 'wage salario 0']);
+  expect([...pairRows(evidence)].map(({ exampleIds }) => exampleIds.length)).toEqual([1, 1]);
+});
+
+it('doubts a listed translation that definitions and sentences both contradict', async () => {
+  const evidence = await evidenceOf({
+    translations: ['screw {n} (fastener) :: patio'],
+    glosses: [glossLine('patio', { noun: ['yard'] }), glossLine('tornillo', { noun: ['screw'] })],
+    sentences: [['They play in the yard.', 'Juegan en el patio.']],
+  });
+  expect(firstAnswerOf(evidence, 'screw')).toBe('tornillo');
+});
+
+it('prefers the part of speech that the English word usually is', async () => {
+  const evidence = await evidenceOf({
+    glosses: [glossLine('tropezar', { verb: ['to trip'] }), glossLine('viaje', { noun: ['trip'] })],
+  });
+  expect(firstAnswerOf(evidence, 'trip')).toBe('viaje');
 });

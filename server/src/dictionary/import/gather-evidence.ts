@@ -1,11 +1,13 @@
 import type { FormRow } from '../full/rows';
 import type { LanguageSources } from '../sources/read-language';
-import { alignWords } from './align';
+import { alignWords, countUses } from './align';
 import { chooseExamples, type Examples } from './choose-examples';
 import { collectPairs } from './collect-pairs';
 import { buildCorpus } from './corpus';
 import { learnForms } from './learn-forms';
+import { learnPairs } from './learn-pairs';
 import { otherForms } from './listed-forms';
+import { overlookedMeetings } from './overlooked-meetings';
 import type { Pair } from './pair-table';
 import { WordFinder } from './word-finder';
 
@@ -19,7 +21,8 @@ export async function gatherEvidence(
   const table = collectPairs(sources);
   const corpus = await buildCorpus(sources, table);
 
-  const isTranslated = ({ base }: FormRow) => table.words.has(base);
+  const plainVerbs = new Set(table.pairs.map(({ word }) => word.plainVerb));
+  const isTranslated = ({ base }: FormRow) => table.words.has(base) || plainVerbs.has(base);
   const inflections = await findInflections([...corpus.vocabulary.tokens.keys()]);
   const listed = otherForms(sources).filter(isTranslated);
   for (const { form, base, inflected } of [...inflections.filter(isTranslated), ...listed]) {
@@ -29,6 +32,10 @@ export async function gatherEvidence(
   for (const { form, base } of learnt) corpus.vocabulary.addBase(form, base);
 
   const finder = new WordFinder(table.words.values(), corpus.vocabulary);
-  const examples = chooseExamples(alignWords(corpus, finder), corpus, finder);
+  const { meetings, left } = alignWords(countUses(corpus, finder));
+  learnPairs(left, table);
+  const ofLearntPairs = alignWords(left).meetings;
+  const overlooked = overlookedMeetings(corpus, table);
+  const examples = chooseExamples([...meetings, ...ofLearntPairs, ...overlooked], corpus, finder);
   return { pairs: table.pairs, forms: [...listed, ...learnt], examples };
 }

@@ -1,22 +1,14 @@
-import type { Language, PartOfSpeech } from '@wordwren/core';
+import type { Language } from '@wordwren/core';
 
 import { addTo, groupBy, tally, uniqueBy } from '../collections';
 import type { FormRow } from '../full/rows';
 import { looseKey } from '../word-keys';
 import type { Corpus, CorpusSentence } from './corpus';
 import { canPlay } from './english-role';
+import { patternOf } from './inflection-pattern';
 import { UNINFLECTED_LANGUAGES } from './listed-forms';
 import type { PairTable } from './pair-table';
 
-const PREFIXING_LANGUAGES: Language[] = ['ar', 'he', 'fa', 'de', 'nl', 'id', 'ms', 'sw', 'tl'];
-const MAX_PREFIX_LENGTH = 3;
-const MIN_STEM_LENGTH = 3;
-/** How many letters an inflection may take off a word's end, and how many it may add. */
-const ENDINGS: Partial<Record<PartOfSpeech, { dropped: number; added: number }>> = {
-  verb: { dropped: 4, added: 6 },
-  noun: { dropped: 1, added: 4 },
-  adjective: { dropped: 2, added: 3 },
-};
 const SENTENCES_A_TOKEN = 20;
 /** The least share of a token's sentences whose English must have the base's meaning. */
 const MIN_AGREEMENT = 0.3;
@@ -26,20 +18,6 @@ const MIN_SUPPORT = { longVerb: 2, unknownToken: 6, headword: 30 };
 const LONG_STEM_LENGTH = 5;
 
 type Guess = { form: string; base: string; pattern: string; agreement: number };
-
-/** Describes the change from a word to a token, as in `verb - -ar +aba`. */
-function patternOf(form: string, base: string, part: PartOfSpeech, lang: Language) {
-  const limits = ENDINGS[part];
-  const start = form.indexOf(base.slice(0, lang === 'ko' ? 1 : MIN_STEM_LENGTH));
-  const maxStart = PREFIXING_LANGUAGES.includes(lang) ? MAX_PREFIX_LENGTH : 0;
-  if (!limits || form === base || start < 0 || start > maxStart) return undefined;
-
-  let stemLength = 0;
-  while (stemLength < base.length && base[stemLength] === form[start + stemLength]) stemLength++;
-  const [dropped, added] = [base.slice(stemLength), form.slice(start + stemLength)];
-  if (dropped.length > limits.dropped || added.length > limits.added) return undefined;
-  return `${part} ${form.slice(0, start)}- -${dropped} +${added}`;
-}
 
 function sentencesByBaselessToken({ sentences }: Corpus): Map<string, CorpusSentence[]> {
   const byToken = new Map<string, CorpusSentence[]>();
@@ -61,12 +39,14 @@ function guessBases(form: string, sentences: CorpusSentence[], lang: Language): 
   const guesses: Guess[] = [];
   for (const [english, uses] of meanings) {
     if (uses.length < MIN_AGREEMENT * sentences.length) continue;
-    for (const { word, partOfSpeech } of english.pairs) {
-      const pattern = patternOf(formKey, word.key, partOfSpeech, lang);
-      if (!pattern || word.key.includes(' ')) continue;
-      const fitting = uses.filter(({ role }) => canPlay(partOfSpeech, role));
+    for (const pair of english.pairs) {
+      const { text, key, plainVerb } = pair.word;
+      const [base, baseKey] = plainVerb ? [plainVerb, looseKey(plainVerb)] : [text, key];
+      const pattern = patternOf(formKey, baseKey, pair.partOfSpeech, lang);
+      if (!pattern || baseKey.includes(' ')) continue;
+      const fitting = uses.filter((use) => canPlay(pair, use));
       const agreement = Math.min(1, fitting.length / sentences.length);
-      if (agreement >= MIN_AGREEMENT) guesses.push({ form, base: word.text, pattern, agreement });
+      if (agreement >= MIN_AGREEMENT) guesses.push({ form, base, pattern, agreement });
     }
   }
   return guesses;

@@ -14,7 +14,8 @@ function differsFromBase({ form, base }: FormRow): boolean {
 }
 
 function inflectionsOf({ word, forms }: FormList, lang: Language): FormRow[] {
-  if (UNINFLECTED_LANGUAGES.includes(lang)) return [];
+  // The "forms" of a saying with commas are its pieces.
+  if (UNINFLECTED_LANGUAGES.includes(lang) || word.includes(', ')) return [];
   const keys = forms.filter((form) => isWordOf(lang, form)).map((form) => exactKey(form, lang));
   return unique(keys)
     .map((form) => ({ form, base: word, inflected: true }))

@@ -42,7 +42,7 @@ export function* pairRows({ pairs, examples }: Evidence): Generator<PairRow> {
       partOfSpeech: pair.partOfSpeech,
       gender: genderOf(pair) ?? null,
       reading: pair.reading ?? word.reading ?? null,
-      senses: listings.map(({ gloss }) => gloss).filter(Boolean),
+      senses: [...listings.map(({ gloss }) => gloss), pair.learntSense ?? ''].filter(Boolean),
       definition: mention?.definition.text ?? null,
       synonyms: synonyms.map((other) => other.word.text),
       englishSynonyms: englishSynonyms.map((other) => other.english.text),

@@ -3,7 +3,8 @@ import type { Gender } from '@wordwren/core';
 import { unique } from '../collections';
 import { isCoarse } from '../sources/decency';
 import type { Usage } from '../sources/usage';
-import type { Pair, Word } from './pair-table';
+import type { Meaning } from '../sources/wordnet';
+import type { Pair, Word, WordPair } from './pair-table';
 
 /** As in "teacher (of either sex)". */
 const SEX_AS_GENDER = /(?<!(have|has|having|oral|anal) )\bsex(es)?\b/g;
@@ -13,16 +14,45 @@ export function isLabelled({ listings, mention }: Pair, usage: Usage): boolean {
   return listings[0]?.usage === usage || mention?.definition.usage === usage;
 }
 
+/** The word's other translations of the same part of speech. */
+export function otherEnglish({ english, word, partOfSpeech }: WordPair): Word[] {
+  return word.pairs
+    .filter((other) => other.partOfSpeech === partOfSpeech && other.english.key !== english.key)
+    .map((other) => other.english);
+}
+
+/** The meanings that the English word has in common with the word's other translations. */
+export function sharedMeanings(pair: WordPair): Meaning[] {
+  if (pair.english.meanings.length === 0) return [];
+  const others = otherEnglish(pair);
+  return pair.english.meanings.filter(
+    ({ partOfSpeech, synset }) =>
+      partOfSpeech === pair.partOfSpeech &&
+      others.some(({ meanings }) => meanings.some((other) => other.synset === synset)),
+  );
+}
+
+export function allMeetings({ pairs }: Word): number {
+  return pairs.reduce((sum, { meetings }) => sum + meetings, 0);
+}
+
+/** A listing that may be a mistake: definitions and sentences give the word only other meanings. */
+export function isContradicted(pair: Pair): boolean {
+  const { english, word, mention, meetings } = pair;
+  if (mention || meetings > 0 || english.meanings.length === 0) return false;
+  return word.definitions.length > 0 && allMeetings(word) > 0 && sharedMeanings(pair).length === 0;
+}
+
 /** A word that is coarse in itself, and not just in one of its lesser senses. */
 export function isCoarseWord({ definitions, pairs }: Word): boolean {
   if (definitions[0]) return definitions[0].usage === 'coarse';
   return pairs.filter((pair) => isLabelled(pair, 'coarse')).length * 2 >= pairs.length;
 }
 
-function hasCoarseSense(pair: Pair): boolean {
+export function hasCoarseSense(pair: Pair): boolean {
   const { listings, mention } = pair;
   const plainDefinition = mention?.definition.usage === 'plain' ? mention.definition : undefined;
-  const senses = [listings[0]?.gloss ?? mention?.definition.text, plainDefinition?.text];
+  const senses = [listings[0]?.gloss ?? mention?.definition.text ?? '', plainDefinition?.text];
   return (
     isLabelled(pair, 'coarse') ||
     senses.every((sense) => sense === undefined || isCoarse(sense.replace(SEX_AS_GENDER, '')))

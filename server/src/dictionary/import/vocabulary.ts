@@ -1,10 +1,10 @@
 import { writesSpaces, type Language } from '@wordwren/core';
 
 import { japaneseWords } from '../../words/japanese';
-import { exactKey, SPACED_WORD } from '../word-keys';
+import { exactKey, loosen, SPACED_WORD } from '../word-keys';
 
-/** A word of a sentence or, in Chinese and Thai, a letter. */
-export type Token = { text: string; bases: string[] };
+/** A word of a sentence or, in Chinese and Thai, a letter. `key` is the loose key. */
+export type Token = { text: string; key: string; bases: string[] };
 
 export function tokenTexts(text: string, lang: Language): string[] {
   return exactKey(text, lang).match(writesSpaces(lang) ? SPACED_WORD : /./gu) ?? [];
@@ -27,7 +27,7 @@ export class Vocabulary {
     return (await japaneseWords(sentence)).map(({ span, tokens }) => {
       const text = sentence.slice(...span);
       const base = tokens[0]?.basic_form ?? text;
-      return { text, bases: base === text ? [] : [base] };
+      return { text, key: text, bases: base === text ? [] : [base] };
     });
   }
 
@@ -47,7 +47,7 @@ export class Vocabulary {
   }
 
   private tokenOf(text: string): Token {
-    const token = this.tokens.get(text) ?? { text, bases: [] };
+    const token = this.tokens.get(text) ?? { text, key: loosen(text), bases: [] };
     this.tokens.set(text, token);
     return token;
   }

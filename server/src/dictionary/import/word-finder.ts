@@ -1,8 +1,12 @@
 import { writesSpaces, type Language } from '@wordwren/core';
 
 import { addTo } from '../collections';
+import { isReflexivePronoun, plainVerb } from '../reflexives';
 import type { Word } from './pair-table';
 import { joinTokens, tokenTexts, type Token, type Vocabulary } from './vocabulary';
+
+/** How many words from its verb a reflexive pronoun may stand. */
+const PRONOUN_REACH = 3;
 
 /** `word` is used by the tokens from `start` up to `end`. */
 export type Use = { word: Word; start: number; end: number };
@@ -17,7 +21,7 @@ export class WordFinder {
     const { lang } = vocabulary;
     this.lang = lang;
     for (const word of words) {
-      const texts = tokenTexts(word.text, lang);
+      const texts = tokenTexts(word.plainVerb ?? word.text, lang);
       if (!vocabulary.canSpell(texts)) continue;
       addTo(this.byKey, joinTokens(texts, lang), word);
       for (let length = 1; length < texts.length; length++) {
@@ -33,7 +37,9 @@ export class WordFinder {
       const found = this.usesFrom(tokens, start);
       const longest = found.at(-1);
       if (tokensAreWords) {
-        uses.push(...found);
+        uses.push(
+          ...found.filter(({ word }) => !word.plainVerb || this.isReflexive(tokens, start)),
+        );
       } else if (longest) {
         // A shorter match would be only a part of this word.
         uses.push(longest);
@@ -41,6 +47,14 @@ export class WordFinder {
       }
     }
     return uses;
+  }
+
+  private isReflexive(tokens: Token[], verbPlace: number): boolean {
+    return tokens.some(({ text }, place) =>
+      place === verbPlace
+        ? plainVerb(text, this.lang)
+        : Math.abs(place - verbPlace) <= PRONOUN_REACH && isReflexivePronoun(text, this.lang),
+    );
   }
 
   /** `opening` is the text of the tokens from `start` up to `place`. */

@@ -50,7 +50,8 @@ function dictionaryForm(term: string, partOfSpeech: PartOfSpeech): string {
     .replaceAll('’', "'")
     .replace(/[.!? ]+$/, '')
     .trim();
-  if (partOfSpeech === 'verb') return bare.replace(/^to /i, '');
+  // Greek verbs are cited in the first person, and some are defined in it.
+  if (partOfSpeech === 'verb') return bare.replace(/^I am /, 'be ').replace(/^([Tt]o|I) /, '');
   if (partOfSpeech === 'adjective') return bare.replace(/^(to )?be /i, '');
   if (partOfSpeech === 'noun') return bare.replace(/^(an?|the) (?!lot|bit|little$|few)/i, '');
   return bare;

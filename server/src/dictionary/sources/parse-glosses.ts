@@ -1,6 +1,7 @@
 import type { Language, PartOfSpeech } from '@wordwren/core';
 import { decodeHTML } from 'entities';
 
+import { citationForms } from './citation';
 import { parsePointer, splitLabel, termsOf, type Pointer } from './definitions';
 import { TAGGED_PARTS } from './parts-of-speech';
 import { chooseReading } from './readings';
@@ -14,6 +15,8 @@ const USUAL_SPELLING = /^[^a-z]+: /i;
 const QUOTED_MEANING = /“(.+?)”|: (.+)$/;
 
 export type Definition = {
+  /** The headword as it is said in this sense. */
+  citedAs: string;
   partOfSpeech: PartOfSpeech;
   text: string;
   terms: string[];
@@ -36,26 +39,29 @@ function partOfSpeechOf(tag: string, text: string, lang: Language): PartOfSpeech
   return TAGGED_PARTS[tag];
 }
 
-function parseItem(item: string, tag: string, lang: Language): Definition | Pointer | undefined {
-  const { label, text: written } = splitLabel(decodeHTML(item));
+type Item = { word: string; tag: string; html: string };
+
+function parseItem({ word, tag, html }: Item, lang: Language): (Definition | Pointer)[] {
+  const { label, text: written } = splitLabel(decodeHTML(html));
   const usage = usageOf(label, lang);
-  if (usage === 'other-variety') return undefined;
+  if (usage === 'other-variety') return [];
 
   const pointer = parsePointer(written);
   const quoted = pointer && !pointer.inflected ? QUOTED_MEANING.exec(written) : null;
-  if (pointer && !quoted) return { ...pointer, base: everydaySpelling(pointer.base, lang) };
+  if (pointer && !quoted) return [{ ...pointer, base: everydaySpelling(pointer.base, lang) }];
 
   const text = quoted?.[1] ?? quoted?.[2] ?? written;
   const partOfSpeech = partOfSpeechOf(tag, text, lang);
-  if (!partOfSpeech) return undefined;
+  if (!partOfSpeech) return [];
   const terms = termsOf(text, partOfSpeech);
   const standsForAnother = quoted !== null || tag === 'character' || USUAL_SPELLING.test(text);
-  return {
+  return (tag === 'verb' ? citationForms(word, label, lang) : [word]).map((citedAs) => ({
+    citedAs,
     partOfSpeech,
     text,
     terms,
     usage: standsForAnother && usage === 'plain' ? 'marked' : usage,
-  };
+  }));
 }
 
 /** Reads `headword|form|form`, a tab, then `<i>pos</i><br><ol><li>sense</li></ol>`. */
@@ -67,7 +73,7 @@ export function parseGlosses(
   const [listedAs = '', ...forms] = head.split('|');
   const word = everydaySpelling(listedAs, lang);
   const items = Array.from(body.matchAll(SECTION)).flatMap(([, tag = '', list = '']) =>
-    (list.match(LIST_ITEM) ?? []).flatMap((item) => parseItem(item, tag, lang) ?? []),
+    (list.match(LIST_ITEM) ?? []).flatMap((html) => parseItem({ word, tag, html }, lang)),
   );
   const definitions = isWordOf(lang, word) ? items.filter((item) => 'terms' in item) : [];
   const pointers = items.filter((item) => 'base' in item);

@@ -33,12 +33,13 @@ describe('a line of translations', () => {
     expect(parseTranslations(`duck {n} (bird) :: ${list}`, lang).terms).toMatchObject(terms);
   });
 
-  it.each(['por favor; Would you sit down? - ¿Se sienta, por favor?', 'Conditional form of deber'])(
-    'takes no term from a note on grammar: %s',
-    (list) => {
-      expect(parseTranslations(`would {v} (in requests) :: ${list}`, 'es').terms).toEqual([]);
-    },
-  );
+  it.each([
+    'por favor; Would you sit down? - ¿Se sienta, por favor?',
+    'Conditional form of deber',
+    'e.g. Iría contigo.',
+  ])('takes no term from a note on grammar: %s', (list) => {
+    expect(parseTranslations(`would {v} (in requests) :: ${list}`, 'es').terms).toEqual([]);
+  });
 
   it.each(['# Size :: 3 {n} :: x', '-ish {suffix} :: -oso', ''])('is skipped: %j', (line) => {
     expect(parseTranslations(line, 'es')).toBeUndefined();
@@ -59,6 +60,7 @@ describe('a line of glosses', () => {
     ['noun', '(dated) a form of transport', ['form of transport'], 'rare'],
     ['noun', '(slang, vulgar) fish &amp; chips', ['fish & chips'], 'coarse'],
     ['noun', 'mum (mom); mother (parent)', ['mum', 'mom', 'mother'], 'plain'],
+    ['verb', 'I untie, I am free', ['untie', 'be free'], 'plain'],
     ['particle', 'Used to soften a request', [], 'plain'],
   ])('gives the terms of a %s: %s', (tag, sense, terms, usage) => {
     expect(parse(tag, sense).definitions).toMatchObject([{ terms, usage }]);
@@ -69,6 +71,27 @@ describe('a line of glosses', () => {
     ['Alternative spelling of quizá', { base: 'quizá', inflected: false }],
   ])('knows a pointer from a meaning: %s', (sense, pointer) => {
     expect(parse('verb', sense)).toMatchObject({ definitions: [], pointers: [pointer] });
+  });
+
+  it.each([
+    ['es', 'quejar', 'reflexive, intransitive', ['quejarse']],
+    ['es', 'mudar', 'transitive, reflexive', ['mudar', 'mudarse']],
+    ['es', 'dar prisa', 'takes a reflexive pronoun', ['darse prisa']],
+    ['it', 'porre', 'reflexive', ['porsi']],
+    ['it', 'alzarsi', 'reflexive', ['alzarsi']],
+    ['it', 'opporsi', 'reflexive', ['opporsi']],
+    ['it', 'andarsene', 'pronominal', ['andarsene']],
+    ['fr', 'habiller', 'reflexive', ["s'habiller"]],
+    ['fr', 'hâter', 'reflexive', ['se hâter']],
+    ['fr', "s'enfuir", 'reflexive', ["s'enfuir"]],
+    ['de', 'waschen', 'transitive or reflexive', ['waschen', 'sich waschen']],
+    ['nb', 'legge', 'non-reflexive', ['legge']],
+    ['cs', 'přát', 'reflexive, used with si', ['přát si']],
+    ['uk', 'митися', 'reflexive', ['митися']],
+    ['ja', '説明', 'transitive', ['説明する']],
+  ])('cites a verb as it is said: %s %s (%s)', (lang, verb, label, citedAs) => {
+    const { definitions } = parseGlosses(glossLine(verb, { verb: [`(${label}) to act`] }), lang);
+    expect(definitions.map((definition) => definition.citedAs)).toEqual(citedAs);
   });
 
   it('leaves out the senses of other varieties', () => {

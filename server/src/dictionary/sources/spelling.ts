@@ -3,7 +3,6 @@ import {
   visibleForm,
   withoutOptionalMarks,
   type Language,
-  type PartOfSpeech,
   type Script,
 } from '@wordwren/core';
 import { Converter } from 'opencc-js/t2cn';
@@ -53,10 +52,4 @@ export function everydaySpelling(listed: string, lang: Language): string {
   if (lang === 'hr' || lang === 'sr')
     return text.normalize('NFD').replace(SERBO_CROATIAN_TONES, '').normalize('NFC');
   return visibleForm(withoutOptionalMarks(text));
-}
-
-/** Wiktionary files the Japanese verb 説明する under the noun 説明. */
-export function citationForm(word: string, partOfSpeech: PartOfSpeech, lang: Language): string {
-  const lacksEnding = lang === 'ja' && partOfSpeech === 'verb' && !/\p{sc=Hira}$/u.test(word);
-  return lacksEnding ? `${word}する` : word;
 }

@@ -1,0 +1,16 @@
+import type { Language } from '@wordwren/core';
+
+import { reflexiveVerb } from '../reflexives';
+
+const REFLEXIVE = /(?<!non-)reflexive|pronominal/;
+const ALSO_PLAIN = /\b(or|also|often|sometimes|optionally)\b|\btransitive.*(reflexive|pronominal)/;
+
+/**
+ * How a learner should learn a verb in the sense that has this label.
+ * Wiktionary files "sentarse" under "sentar", and 説明する under 説明.
+ */
+export function citationForms(verb: string, label: string, lang: Language): string[] {
+  if (lang === 'ja') return [/\p{sc=Hira}$/u.test(verb) ? verb : `${verb}する`];
+  const reflexive = REFLEXIVE.test(label) ? reflexiveVerb(verb, lang, label) : verb;
+  return reflexive !== verb && ALSO_PLAIN.test(label) ? [verb, reflexive] : [reflexive];
+}
