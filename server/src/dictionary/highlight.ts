@@ -14,11 +14,20 @@ function sharesStem(word: string, base: string): boolean {
   return base.length >= MIN_STEM_LENGTH && word.startsWith(base.slice(0, stemLength));
 }
 
+function isEnglishForm(word: string, base: string): boolean {
+  return englishBases(word).some((found) => found.base === base);
+}
+
 /** The strictest test first. */
 function matchersFor(lang: Language): Matcher[] {
   const isSame: Matcher = (word, base) => word === base;
+  // Lemmatising is slow, and only a few forms such as "went" begin with another letter.
   if (lang === 'en')
-    return [isSame, (word, base) => englishBases(word).some((found) => found.base === base)];
+    return [
+      isSame,
+      (word, base) => word[0] === base[0] && isEnglishForm(word, base),
+      isEnglishForm,
+    ];
   if (lang === 'ko')
     return [isSame, (word, base) => word.startsWith(base.replace(/(?<=.)하?다$/, ''))];
   // These join their articles and prepositions to the word.

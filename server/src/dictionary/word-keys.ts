@@ -34,5 +34,5 @@ export function loosen(key: string): string {
 
 /** Also equal for a word typed without its accents or hyphens. */
 export function looseKey(text: string): string {
-  return loosen(exactKey(text));
+  return loosen(exactKey(text.toLowerCase()));
 }

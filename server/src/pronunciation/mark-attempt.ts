@@ -7,8 +7,7 @@ import {
 } from '@wordwren/core';
 
 import { starterRow } from '../dictionary/starter/starter-files';
-import { japaneseWords } from '../words/japanese';
-import { segmentSpans } from '../words/split-words';
+import { splitPieces } from '../words/split-words';
 
 const NUMBER_IDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 
@@ -24,8 +23,7 @@ async function spokenWords(
   text: string,
   lang: Language,
 ): Promise<{ spans: Span[]; words: string[] }> {
-  const pieces =
-    lang === 'ja' ? (await japaneseWords(text)).map(({ span }) => span) : segmentSpans(text, lang);
+  const pieces = await splitPieces(text, lang);
   const spans = pieces.filter((span) => hasSomethingToSay(text.slice(...span)));
   return { spans, words: spans.map((span) => spellOut(text.slice(...span), lang)) };
 }

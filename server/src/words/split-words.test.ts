@@ -5,6 +5,10 @@ import { splitWords } from './split-words';
 test.each([
   ['en', "Don't pay 25 euros! 😀", ["Don't", 'pay', 'euros']],
   ['fr', "Aujourd'hui j’ai bu l'eau.", ["Aujourd'hui", 'j’', 'ai', 'bu', "l'", 'eau']],
+  ['ca', "L'escola és un col·legi.", ["L'", 'escola', 'és', 'un', 'col·legi']],
+  ['fa', 'من می‌روم', ['من', 'می‌روم']],
+  ['he', 'הוא בחו"ל.', ['הוא', 'בחו"ל']],
+  ['ko', '7층에 살아요.', ['층에', '살아요']],
   ['ar', 'WiFi مجاني (24 ساعة).', ['WiFi', 'مجاني', 'ساعة']],
   ['zh', '我喜欢学习中文。', ['我', '喜欢', '学习', '中文']],
   ['th', 'ฉันชอบแมว', ['ฉัน', 'ชอบ', 'แมว']],

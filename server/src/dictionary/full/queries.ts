@@ -21,13 +21,13 @@ export async function findPairs(
 ): Promise<PairRow[]> {
   if (texts.length === 0) return [];
   const { key, score } = SIDES[side];
-  // Naming the statement lets each connection reuse its plan.
+  // Naming the statement, and hiding the array's length in a subquery, lets PostgreSQL reuse one plan.
   const { rows } = await db.query<PairRow>({
     name: `pairs-by-${side}`,
     text: `SELECT english, word, part_of_speech AS "partOfSpeech", gender, reading, senses, definition,
             synonyms, english_synonyms AS "englishSynonyms", example_ids AS "exampleIds",
             from_english AS "fromEnglish", into_english AS "intoEnglish"
-     FROM unnest($2::text[]) AS wanted, LATERAL (
+     FROM unnest((SELECT $2::text[])) AS wanted, LATERAL (
        SELECT * FROM dictionary_pairs WHERE lang = $1 AND ${key} = wanted
        ORDER BY ${score} DESC, word, english LIMIT ${MAX_PAIRS_A_WORD}
      ) AS pair`,

@@ -29,7 +29,7 @@ function spaceOut(words: string[]): string {
 /** Pinyin. The text is read whole, since a character's sound depends on its neighbours. */
 export function readChinese(text: string): string {
   const syllables = pinyin(text, { type: 'array' });
-  const words = segmentSpans(text, 'zh').map((span) =>
+  const words = segmentSpans(text).map((span) =>
     syllables.splice(0, Array.from(text.slice(...span)).length).join(''),
   );
   return spaceOut(words);
