@@ -27,6 +27,8 @@ const CLOSE_GAP = 1.5;
 const BANNED_SCORE = -50;
 /** How far a translation may trail its sense's first before it counts only as a synonym. */
 const ALTERNATIVE_GAP = 3;
+/** One that scores this may trail by more. */
+const EVERYDAY_SCORE = 9;
 /** A step on from English costs nothing if it is the best one and scores this. */
 const CERTAIN_SCORE = 7;
 /** What each point short of that costs. */
@@ -154,5 +156,5 @@ export function isWorthShowing(score: number, bestScore: number): boolean {
 }
 
 export function isAlternative(score: number, firstScore: number): boolean {
-  return score >= firstScore - ALTERNATIVE_GAP;
+  return score >= min(firstScore - ALTERNATIVE_GAP, EVERYDAY_SCORE);
 }

@@ -66,11 +66,18 @@ export function plainVerb(phrase: string, lang: Language): string | undefined {
   return others.length > 0 && others.length < words.length ? others.join(' ') : undefined;
 }
 
-/** The verb as a learner should learn it. A Wiktionary `label` may name another pronoun. */
-export function reflexiveVerb(phrase: string, lang: Language, label = ''): string {
+/** The verb as a learner should learn it. */
+export function reflexiveVerb(phrase: string, lang: Language, pronoun?: string): string {
   const grammar = GRAMMARS[lang];
   if (!grammar || plainVerb(phrase, lang)) return phrase;
   const [usual = ''] = grammar.pronouns;
-  const pronoun = label.match(/(?<= )(si|си)(?=[,)])/)?.[0] ?? usual;
-  return phrase.replace(/^\S+/, (verb) => grammar.cite(verb, pronoun));
+  return phrase.replace(/^\S+/, (verb) => grammar.cite(verb, pronoun ?? usual));
+}
+
+/** Like `plainVerb`, but nothing for a phrase that merely has a pronoun in it, such as "gib mir". */
+export function plainVerbOfHeadword(headword: string, lang: Language): string | undefined {
+  const plain = plainVerb(headword, lang);
+  const isCitedWith = (pronoun: string) =>
+    plain && reflexiveVerb(plain, lang, pronoun) === headword;
+  return GRAMMARS[lang]?.pronouns.some(isCitedWith) ? plain : undefined;
 }

@@ -29,9 +29,14 @@ export function countUses({ sentences }: Corpus, finder: WordFinder): Unaligned[
   });
 }
 
-/** "Me afeito" counts for "afeitarse" alone, though "afeitar" is "shave" too. */
+function isPartOf(part: Use, whole: Use): boolean {
+  return overlap(part, whole) && part.end - part.start < whole.end - whole.start;
+}
+
+/** The fuller translation counts alone: "en el extranjero" for "abroad", "afeitarse" for "shave". */
 function supersedes(a: Meeting, b: Meeting): boolean {
-  return a.englishUse === b.englishUse && a.pair.word.plainVerb === b.pair.word.text;
+  if (a.englishUse !== b.englishUse) return false;
+  return isPartOf(b.use, a.use) || a.pair.word.plainVerb === b.pair.word.text;
 }
 
 function meetingsIn({ sentence, uses, englishUses }: Unaligned): Meeting[] {

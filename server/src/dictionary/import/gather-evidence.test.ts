@@ -97,6 +97,18 @@ it('counts a verb with its pronoun as reflexive, unless that is the object', asy
   expect(meetingsOf(evidence)).toEqual(['shave afeitar 1', 'shave afeitarse 2']);
 });
 
+it('counts a sentence for the whole of a phrase, and for no misspelt reflexive', async () => {
+  const evidence = await evidenceOf({
+    translations: ['abroad {adv} :: extranjero, al extranjero', 'move {v} :: mudar se, mudarse'],
+    glosses: [glossLine('mudar|mudó', { verb: ['to molt'] })],
+    sentences: [['She moved abroad.', 'Se mudó al extranjero.']],
+  });
+  expect(meetingsOf(evidence).filter((pair) => pair.endsWith('1'))).toEqual([
+    'abroad al extranjero 1',
+    'move mudarse 1',
+  ]);
+});
+
 it('learns a translation from the sentences only if a listed synonym vouches for it', async () => {
   const evidence = await evidenceOf({
     glosses: [glossLine('avión', { noun: ['airplane'] }), glossLine('cabeza', { noun: ['head'] })],

@@ -1,7 +1,7 @@
 import type { Gender, Language, PartOfSpeech } from '@wordwren/core';
 
 import type { Scores } from '../ranking';
-import { plainVerb } from '../reflexives';
+import { plainVerbOfHeadword } from '../reflexives';
 import type { Definition } from '../sources/parse-glosses';
 import type { EnglishSense } from '../sources/parse-translations';
 import type { Usage } from '../sources/usage';
@@ -102,7 +102,7 @@ export class PairTable {
       fromEnglish: NaN,
       intoEnglish: NaN,
     };
-    if (partOfSpeech === 'verb') pair.word.plainVerb ??= plainVerb(word, this.lang);
+    if (partOfSpeech === 'verb') pair.word.plainVerb ??= plainVerbOfHeadword(word, this.lang);
     for (const { pairs } of [this, pair.english, pair.word]) pairs.push(pair);
     return pair;
   }

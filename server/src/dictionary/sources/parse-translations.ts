@@ -13,7 +13,7 @@ const READING = /(?<= )\/(\S[^/]*)\//;
 const ITEM = new RegExp(`(?:${NOTE.source}|${READING.source}|[^,;،，、])+`, 'g');
 /** Written in place of a translation. */
 const REMARK =
-  /\b(e\.g|not used|not translated|no equivalent|usually|followed by|use (the|either)|form of|subjunctive)\b/i;
+  /\b(e\.g|not used|not translated|no equivalent|usually|followed by|use (the|either)|form of|subjunctive|in either)\b/i;
 /** A sentence and its translation, given where grammar and no word carries the sense. */
 const WORKED_EXAMPLE = /[a-z] \w+[.?!]? [-–—] \P{Ll}/u;
 const GENDER_ENDING = /(?<=..)..?$/;
