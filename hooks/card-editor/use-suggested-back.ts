@@ -3,13 +3,12 @@ import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { resultOfTranslation } from '@/hooks/lookup/result';
+import { TYPING_PAUSE_MS } from '@/hooks/translate/use-source-text';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useProfile } from '@/hooks/use-profile';
 
 import type { CardForm } from './use-card-form';
-
-const PAUSE_MS = 600;
 
 /** The card that Translate would make of the front. A doubtful or failed translation gives none. */
 function useSuggestion({ control }: CardForm): CardText | undefined {
@@ -19,7 +18,7 @@ function useSuggestion({ control }: CardForm): CardText | undefined {
     name: ['front', 'frontLang', 'backLang'],
   });
   const text = cleanText(front);
-  const hasPaused = useDebounced(text, PAUSE_MS) === text;
+  const hasPaused = useDebounced(text, TYPING_PAUSE_MS) === text;
   const query = { text, sourceLang, targetLang };
   const { data } = useApiQuery(translateContract, query, {
     enabled: hasPaused && text !== '',

@@ -1,4 +1,5 @@
 import {
+  couldBeHeadword,
   lexicalContract,
   translateContract,
   type Entry,
@@ -9,8 +10,6 @@ import {
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useOnline } from '@/hooks/use-online';
 import { failedWith } from '@/services/api/api';
-
-const MAX_HEADWORD_LENGTH = 100;
 
 export type Answer = {
   query: TranslationQuery;
@@ -35,7 +34,7 @@ export function useAnswer(query: TranslationQuery): Answer {
   const lexical = useApiQuery(
     lexicalContract,
     { word: text, lang: sourceLang, targetLang },
-    { enabled: enabled && text.length <= MAX_HEADWORD_LENGTH && !text.includes('\n') },
+    { enabled: enabled && couldBeHeadword(text) },
   );
 
   return {

@@ -5,7 +5,7 @@ import { useTranslateStore } from '@/stores/translate-store';
 
 import { cutToLimit } from './text-limit';
 
-const TYPING_PAUSE_MS = 600;
+export const TYPING_PAUSE_MS = 600;
 
 export type SourceText = {
   text: string;

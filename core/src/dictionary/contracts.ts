@@ -6,6 +6,12 @@ import { localDateSchema } from '../local-date';
 import { MAX_TEXT_LENGTH, userText } from '../text';
 
 export const MAX_EXAMPLES = 3;
+const MAX_HEADWORD_LENGTH = 100;
+
+/** False for a text that no dictionary would list, even as a set phrase. */
+export function couldBeHeadword(text: string): boolean {
+  return text.length <= MAX_HEADWORD_LENGTH && !/[\r\n]/.test(text);
+}
 
 export const genderSchema = z.enum(['m', 'f', 'n', 'c']);
 export type Gender = z.infer<typeof genderSchema>;

@@ -1,4 +1,10 @@
-import type { Entry, Language, Translation, TranslationQuery } from '@wordwren/core';
+import {
+  couldBeHeadword,
+  type Entry,
+  type Language,
+  type Translation,
+  type TranslationQuery,
+} from '@wordwren/core';
 
 import type { ModelServer } from '../engines/model-server/model-server';
 import type { Infrastructure } from '../infrastructure';
@@ -11,9 +17,6 @@ import { mergeEntries } from './merge-entries';
 import { presentEntry } from './present-entry';
 import { starterEntries } from './starter/starter-entries';
 import { exactKey } from './word-keys';
-
-/** No headword or set phrase is longer. */
-export const MAX_PHRASE_LENGTH = 100;
 
 type DictionaryAnswer = Omit<Translation, 'warnings' | 'words' | 'suggestedSourceLang'>;
 
@@ -78,7 +81,7 @@ export function createDictionary(
     async entries(lookUp, signal) {
       const { word, lang, targetLang } = lookUp;
       [lang, targetLang].forEach(importIfMissing);
-      if (lang === targetLang || word.length > MAX_PHRASE_LENGTH) return [];
+      if (lang === targetLang || !couldBeHeadword(word)) return [];
       const full = await withExamples(db, await fullEntries(db, lookUp), lookUp);
       const listed = mergeEntries(starterEntries(lookUp), full, lookUp);
       const found = listed.length === 0 && generate ? await generate(lookUp, signal) : listed;

@@ -1,6 +1,6 @@
-import type { LanguagePair } from '@wordwren/core';
+import { couldBeHeadword, type LanguagePair } from '@wordwren/core';
 
-import { MAX_PHRASE_LENGTH, type Dictionary } from '../dictionary/dictionary';
+import type { Dictionary } from '../dictionary/dictionary';
 import { capitaliseLike } from '../words/capitals';
 import type { SentenceAnswers } from './sentence-answer';
 
@@ -26,7 +26,7 @@ export async function dictionarySentences(
   pair: LanguagePair,
 ): Promise<SentenceAnswers> {
   const answers: SentenceAnswers = new Map();
-  for (const text of sentences.filter(({ length }) => length <= MAX_PHRASE_LENGTH)) {
+  for (const text of sentences.filter(couldBeHeadword)) {
     const found = await dictionary.translate({ ...pair, text });
     // An answer that went through English needs its label, which one line cannot carry.
     if (!found || found.viaEnglish || !keepsPunctuation(text, found.translatedText)) continue;

@@ -1,6 +1,5 @@
-import type { Translation, TranslationQuery } from '@wordwren/core';
+import { couldBeHeadword, type Translation, type TranslationQuery } from '@wordwren/core';
 
-import { MAX_PHRASE_LENGTH } from '../dictionary/dictionary';
 import { languageName } from '../engines/model-server/prompt';
 import { ApiError } from '../http/api-error';
 import { readingOf } from '../words/reading';
@@ -53,8 +52,7 @@ async function firstAnswer(
   if (sourceLang === targetLang || !hasLetters(text))
     return { translatedText: text, origin: 'unchanged', warnings: [] };
 
-  const mayBeListed = text.length <= MAX_PHRASE_LENGTH && !/[\r\n]/.test(text);
-  const listed = mayBeListed && (await sources.dictionary.translate(query));
+  const listed = couldBeHeadword(text) && (await sources.dictionary.translate(query));
   return listed ? { ...listed, warnings: [] } : translateUnlisted(sources, query, signal);
 }
 

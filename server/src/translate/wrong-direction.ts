@@ -1,6 +1,12 @@
-import { scriptOf, type Language, type Script, type TranslationQuery } from '@wordwren/core';
+import {
+  couldBeHeadword,
+  scriptOf,
+  type Language,
+  type Script,
+  type TranslationQuery,
+} from '@wordwren/core';
 
-import { MAX_PHRASE_LENGTH, type Dictionary } from '../dictionary/dictionary';
+import type { Dictionary } from '../dictionary/dictionary';
 
 /** Unicode has the other scripts under their own codes. */
 const UNICODE_SCRIPTS: Partial<Record<Script, string[]>> = {
@@ -30,6 +36,6 @@ export async function isWrongDirection(
 ): Promise<boolean> {
   const { text, sourceLang, targetLang } = query;
   if (isInTargetScript(query)) return true;
-  if (text.length > MAX_PHRASE_LENGTH) return false;
+  if (!couldBeHeadword(text)) return false;
   return (await dictionary.knows(text, targetLang)) && !(await dictionary.knows(text, sourceLang));
 }
