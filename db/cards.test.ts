@@ -4,7 +4,7 @@ import { addCard, cardText, EVERYTHING, openTestDatabase } from '@/test/support/
 
 import { findCard, listCards, pickRandomCards } from './card-list';
 import { addMeaning, deleteCard, editCard, moveCard, saveCard } from './cards';
-import { listDecks } from './deck-list';
+import { findOneTapDeck, listDecks } from './deck-list';
 import { createDeck, deleteDeck, renameDeck, starDeck } from './decks';
 import { findSavedCard } from './duplicates';
 import { gradeCard } from './grades';
@@ -37,6 +37,17 @@ test('a deck lists its counts and languages, and whether it was used last', asyn
     { name: 'Travel', cardCount: 2, dueCount: 2, languages: ['de', 'es'], isLastUsed: true },
     { name: "B1'; DROP TABLE decks; --", cardCount: 0, isFavorite: true, isLastUsed: false },
   ]);
+});
+
+test('one tap goes to the last deck used, else the newest, but not among other languages', async () => {
+  expect(await findOneTapDeck(db, 'de')).toMatchObject({ name: 'Exam' });
+
+  await addCard(db, travel, 'hola');
+  expect(await findOneTapDeck(db, 'es')).toMatchObject({ name: 'Travel' });
+  expect(await findOneTapDeck(db, 'de')).toBeNull();
+
+  await deleteDeck(db, travel);
+  expect(await findOneTapDeck(db, 'es')).toMatchObject({ name: 'Exam' });
 });
 
 test('deleting a deck deletes its cards', async () => {

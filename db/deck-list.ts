@@ -11,6 +11,8 @@ export type DeckSummary = Deck &
     languages: Language[];
     /** The last save on this device went here. */
     isLastUsed: boolean;
+    /** The one that the deck picker opens on. */
+    isDefault: boolean;
   };
 
 type SummaryRow = DeckRow & {
@@ -19,7 +21,16 @@ type SummaryRow = DeckRow & {
   newCards: number;
   languagesJson: string;
   isLastUsed: number;
+  isDefault: number;
 };
+
+/** A deleted deck shows as Recovered for as long as it has cards. */
+const IS_SHOWN = '(name IS NOT NULL OR EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id))';
+const IS_LAST_USED = 'decks.id IS (SELECT lastDeckId FROM device)';
+/** The last deck used or, on a device that has yet to save, the newest. */
+const DEFAULT_DECK_ID = `(
+  SELECT id FROM decks WHERE ${IS_SHOWN}
+  ORDER BY ${IS_LAST_USED} DESC, createdAt DESC, rowid DESC LIMIT 1)`;
 
 const SUMMARIES = `
   WITH due AS MATERIALIZED (
@@ -32,9 +43,10 @@ const SUMMARIES = `
     (SELECT count(*) FROM cards WHERE deckId = decks.id AND intervalDays = 0) AS newCards,
     (SELECT json_group_array(lang) FROM (SELECT DISTINCT lang FROM cards WHERE deckId = decks.id))
       AS languagesJson,
-    decks.id IS (SELECT lastDeckId FROM device) AS isLastUsed
+    ${IS_LAST_USED} AS isLastUsed,
+    decks.id = ${DEFAULT_DECK_ID} AS isDefault
   FROM decks LEFT JOIN due ON due.deckId = decks.id
-  WHERE name IS NOT NULL OR EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id)
+  WHERE ${IS_SHOWN}
   ORDER BY createdAt, decks.rowid`;
 
 /** The oldest first. Each due count is what a review of that deck alone would serve. */
@@ -42,12 +54,28 @@ export function listDecks(db: Database): Promise<DeckSummary[]> {
   return db.read(async (turn) => {
     const newGradedToday = await countNewGradedToday(turn);
     const rows = await turn.query<SummaryRow>(SUMMARIES, [turn.today]);
-    return rows.map(({ cardCount, repeats, newCards, languagesJson, isLastUsed, ...deck }) => ({
-      ...toDeck(deck),
-      ...applyNewCardLimit({ repeats, newCards }, newGradedToday),
-      cardCount,
-      languages: JSON.parse(languagesJson) as Language[],
-      isLastUsed: isLastUsed === 1,
-    }));
+    return rows.map(
+      ({ cardCount, repeats, newCards, languagesJson, isLastUsed, isDefault, ...deck }) => ({
+        ...toDeck(deck),
+        ...applyNewCardLimit({ repeats, newCards }, newGradedToday),
+        cardCount,
+        languages: JSON.parse(languagesJson) as Language[],
+        isLastUsed: isLastUsed === 1,
+        isDefault: isDefault === 1,
+      }),
+    );
+  });
+}
+
+/** The default deck, unless one tap would put a card among only another language's. */
+export function findOneTapDeck(db: Database, lang: Language): Promise<Deck | null> {
+  return db.read(async (turn) => {
+    const [row] = await turn.query<DeckRow>(
+      `SELECT * FROM decks WHERE id = ${DEFAULT_DECK_ID}
+         AND (EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id AND lang = ?)
+           OR NOT EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id))`,
+      [lang],
+    );
+    return row ? toDeck(row) : null;
   });
 }

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { AppText, Button, ListRow, SheetChoices } from '@/components/ui';
 import type { DeckSummary } from '@/db/deck-list';
 import { useCreateDeck } from '@/hooks/decks/use-deck-actions';
-import { defaultDeck } from '@/hooks/save/default-deck';
 import { useText } from '@/hooks/use-text';
 
 import { DeckNameForm } from './deck-name-form';
@@ -22,7 +21,7 @@ type Props = {
 /** Picks the deck for a card, or asks for a new one where there is none. */
 export function DeckChooser({ decks, lang, labels, onChoose, onCancel }: Props) {
   const { decks: text, languages } = useText();
-  const first = defaultDeck(decks);
+  const first = decks.find((deck) => deck.isDefault);
   const [chosenId, setChosenId] = useState(first?.id);
   const chosen = decks.find(({ id }) => id === chosenId);
   const createDeck = useCreateDeck(onChoose);

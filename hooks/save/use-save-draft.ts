@@ -1,11 +1,11 @@
 import { toCardText, type CardDraft, type TranslationWarning } from '@wordwren/core';
 import { useState } from 'react';
 
-import { useDecks } from '@/hooks/decks/use-decks';
+import { findOneTapDeck } from '@/db/deck-list';
+import { useLibraryQuery } from '@/hooks/library/use-library-query';
 import { useProfile } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
 
-import { oneTapDeck } from './default-deck';
 import { useSavePath } from './use-save-path';
 import { useSavedCard } from './use-saved-card';
 
@@ -21,11 +21,12 @@ type SaveDraft = {
 export function useSaveDraft(draft: CardDraft, warnings: TranslationWarning[] = []): SaveDraft {
   const { decks } = useText();
   const save = useSavePath();
-  const deck = oneTapDeck(useDecks().data ?? [], toCardText(draft, useProfile()).lang);
+  const { lang } = toCardText(draft, useProfile());
+  const { data: deck } = useLibraryQuery(['one-tap-deck', lang], (db) => findOneTapDeck(db, lang));
   const [tapCount, setTapCount] = useState(0);
 
   return {
-    deckName: deck && decks.name(deck.name),
+    deckName: deck ? decks.name(deck.name) : undefined,
     isSaved: useSavedCard(draft)?.hasMeaning === true,
     tapCount,
     chooseDeck: () => save({ draft, warnings, oneTap: false }),

@@ -1,6 +1,6 @@
 import { toCardText } from '@wordwren/core';
 
-import { listDecks } from '@/db/deck-list';
+import { findOneTapDeck } from '@/db/deck-list';
 import { useDatabase } from '@/hooks/library/use-database';
 import { useAppNavigation } from '@/hooks/routes';
 import { useAction } from '@/hooks/use-action';
@@ -8,7 +8,6 @@ import { useHasAccount } from '@/hooks/use-has-account';
 import { useProfile } from '@/hooks/use-profile';
 import { goToSaveStep, type SaveRequest } from '@/stores/save-store';
 
-import { oneTapDeck } from './default-deck';
 import { useSaveToDeck } from './use-save-to-deck';
 
 /** The one way in which anything becomes a card. It stops at the first thing that it must ask. */
@@ -27,7 +26,7 @@ export function useSavePath(): (request: SaveRequest) => void {
     }
 
     const text = toCardText(request.draft, profile);
-    const deck = request.oneTap && oneTapDeck(await listDecks(db), text.lang);
+    const deck = request.oneTap && (await findOneTapDeck(db, text.lang));
     return deck ? saveToDeck(text, deck) : goToSaveStep({ name: 'deck', text });
   }).run;
 }
