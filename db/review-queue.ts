@@ -37,12 +37,13 @@ export function countDue(db: Database, deckId: string | null): Promise<DueCounts
 
 /**
  * The first `limit` cards to review: the most overdue, then new cards saved today, then the oldest
- * new cards. A graded card leaves the queue, and an undone one returns to its place.
+ * new cards. The card on screen stays first while it is due, whatever a sync has brought.
  */
 export function readReviewQueue(
   db: Database,
   deckId: string | null,
   limit: number,
+  shownId: string | null = null,
 ): Promise<ReviewQueue> {
   return db.read(async (turn) => {
     const { counts, newServed } = await tally(turn, deckId);
@@ -57,7 +58,13 @@ export function readReviewQueue(
       `WHERE ${NEW} ORDER BY dueDate >= ?2 DESC, createdAt, rowid LIMIT ?3`,
       [deckId, turn.today, Math.min(newServed, limit - repeats.length)],
     );
-    return { ...counts, cards: [...repeats, ...newCards] };
+    const shown = await selectCards(
+      turn,
+      `WHERE id = ?3 AND ((${GRADED} AND dueDate <= ?2) OR (${NEW} AND ?4 > 0))`,
+      [deckId, turn.today, shownId, newServed],
+    );
+    const others = [...repeats, ...newCards].filter(({ id }) => id !== shownId);
+    return { ...counts, cards: [...shown, ...others].slice(0, Math.min(limit, counts.dueCount)) };
   });
 }
 

@@ -1,6 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { Card, Grade } from '@wordwren/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { gradeCard, undoGrade, type Grading } from '@/db/grades';
 import { readReviewQueue, type ReviewQueue } from '@/db/review-queue';
@@ -22,12 +21,6 @@ type Review = {
   undo?: () => void;
 };
 
-function useReviewQueue(deckId: string | null): UseQueryResult<ReviewQueue> {
-  return useLibraryQuery(['review-queue', deckId], (db) =>
-    readReviewQueue(db, deckId, CARDS_AHEAD),
-  );
-}
-
 /** Skips what has just been graded, so the next card need not wait for the queue to be read again. */
 function remainingIn({ cards, dueCount }: ReviewQueue, gradings: Grading[]): Remaining {
   const ungraded = cards.filter(
@@ -42,8 +35,20 @@ export function useReview(deckId: string | null): Review {
   const db = useDatabase();
   const prefetchAudio = usePrefetchCardAudio();
   const [gradings, setGradings] = useState<Grading[]>([]);
-  const { data: queue, error, refetch } = useReviewQueue(deckId);
+  const shownId = useRef<string | null>(null);
+  const {
+    data: queue,
+    error,
+    refetch,
+  } = useLibraryQuery(['review-queue', deckId], (library) =>
+    readReviewQueue(library, deckId, CARDS_AHEAD, shownId.current),
+  );
+  const remaining = queue && remainingIn(queue, gradings);
+  const cardId = remaining?.card?.id ?? null;
 
+  useEffect(() => {
+    shownId.current = cardId;
+  }, [cardId]);
   useEffect(() => prefetchAudio(queue?.cards ?? []), [queue, prefetchAudio]);
 
   const grading = useAction(async ({ card, grade }: { card: Card; grade: Grade }) => {
@@ -51,6 +56,7 @@ export function useReview(deckId: string | null): Review {
     if (written) setGradings((earlier) => [...earlier, written]);
   });
   const undoing = useAction(async (undone: Grading) => {
+    shownId.current = undone.before.id;
     await undoGrade(db, undone);
     await refetch();
     setGradings((all) => all.filter((each) => each !== undone));
@@ -58,7 +64,7 @@ export function useReview(deckId: string | null): Review {
 
   const last = gradings.at(-1);
   return {
-    remaining: { data: queue && remainingIn(queue, gradings), error, refetch },
+    remaining: { data: remaining, error, refetch },
     gradings,
     grade: (card, grade) => grading.run({ card, grade }),
     undo: last && (() => undoing.run(last)),

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { createDeck } from '../../db/decks';
+import { gradeCard } from '../../db/grades';
 import { updateProfile } from '../../db/profile';
+import { DAY_MS } from '../support/durations';
 import { seedLargeAccount } from '../support/large-account';
+import { addCard } from '../support/test-database';
 import { createDevice } from '../support/test-device';
 import {
   openDeck,
@@ -74,6 +78,28 @@ test('a card saved in one browser is reviewed in another', async ({ page, second
   await page.reload();
   await openTab(page, 'Decks');
   await expectText(page, 'Nothing due today');
+});
+
+test('a pull in the middle of a review leaves the card on screen', async ({ page, server }) => {
+  const account = await signUpWithDecks(server, { Travel: { dog: 'perro' } });
+  await openDecks(page, server, account);
+  await page.context().setOffline(true);
+  await startReview(page);
+  await button(page, 'Show answer').click();
+
+  const device = await createDevice(server, await server.signIn(account.user));
+  device.clock.errorMs = -7 * DAY_MS;
+  const overdue = await createDeck(device.db, 'Overdue');
+  for (let number = 0; number < 25; number++)
+    await gradeCard(device.db, await addCard(device.db, overdue.id, `palabra ${number}`), 'good');
+  await device.sync();
+  await page.context().setOffline(false);
+  await expectText(page, '1 / 26');
+  await button(page, /^Good/).click();
+
+  await expect
+    .poll(() => storedCards(server, account))
+    .toContainEqual(expect.objectContaining({ front: 'dog', interval_days: 1 }));
 });
 
 test('a refused sync shows a toast, and the grade survives a restart', async ({ page, server }) => {
