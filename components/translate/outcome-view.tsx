@@ -35,7 +35,7 @@ export function OutcomeView({ outcome, isOutdated, onTurnAround }: Props) {
         <SenseList meanings={meanings} />
         <SynonymList meanings={meanings} />
         <ExampleList meanings={meanings} />
-        {meanings.entries.some(({ origin }) => origin === 'dictionary') && <SourcesLink />}
+        {meanings.entries.some(({ origin }) => origin !== 'generated') && <SourcesLink />}
       </Column>
       {isOfEarlierText && (
         <Column style={styles.spinner}>
