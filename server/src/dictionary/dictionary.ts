@@ -5,6 +5,7 @@ import {
   type Translation,
   type TranslationQuery,
 } from '@wordwren/core';
+import { LRUCache } from 'lru-cache';
 
 import type { ModelServer } from '../engines/model-server/model-server';
 import type { Infrastructure } from '../infrastructure';
@@ -17,6 +18,9 @@ import { mergeEntries } from './merge-entries';
 import { presentEntry } from './present-entry';
 import { starterEntries } from './starter/starter-entries';
 import { exactKey } from './word-keys';
+
+/** Learners mostly look up the same words. These expire, so that a new import comes through. */
+const RECENT_WORDS = { max: 5000, ttl: 10 * 60_000 };
 
 type DictionaryAnswer = Omit<Translation, 'warnings' | 'words' | 'suggestedSourceLang'>;
 
@@ -59,6 +63,7 @@ export function createDictionary(
   const { db } = infrastructure;
   const { importIfMissing, isImporting } = createBackgroundImport(infrastructure);
   const generate = modelServer && createEntryGenerator(modelServer);
+  const recentEntries = new LRUCache<string, Entry[]>(RECENT_WORDS);
 
   return {
     isImporting,
@@ -82,10 +87,17 @@ export function createDictionary(
       const { word, lang, targetLang } = lookUp;
       [lang, targetLang].forEach(importIfMissing);
       if (lang === targetLang || !couldBeHeadword(word)) return [];
+      const key = `${lang} ${targetLang} ${word}`;
+      const kept = recentEntries.get(key);
+      if (kept) return kept;
+
       const full = await withExamples(db, await fullEntries(db, lookUp), lookUp);
       const listed = mergeEntries(starterEntries(lookUp), full, lookUp);
       const found = listed.length === 0 && generate ? await generate(lookUp, signal) : listed;
-      return Promise.all(found.map((entry) => presentEntry(entry, targetLang)));
+      const entries = await Promise.all(found.map((entry) => presentEntry(entry, targetLang)));
+      // Any other answer may change the moment that an import ends.
+      if (full.length > 0) recentEntries.set(key, entries);
+      return entries;
     },
   };
 }

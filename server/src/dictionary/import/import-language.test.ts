@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { dictionaryFiles, glossLine } from '@/test/support/dictionary-files';
-import { lookUpsOn } from '@/test/support/look-up';
+import { firstTranslations, lookUpsOn } from '@/test/support/look-up';
 import { startLoopbackServer } from '@/test/support/loopback-server';
 import { createScratchFolder } from '@/test/support/scratch-folder';
 import { createTestDependencies, startTestServer } from '@/test/support/test-server';
@@ -69,6 +69,19 @@ describe('an import', () => {
     Object.assign(mirror, working);
     await Promise.all([importLanguage(db, mirror.url, 'es'), importLanguage(db, mirror.url, 'es')]);
     expect((await db.query('SELECT word FROM dictionary_pairs')).rows).toEqual([{ word: 'tejón' }]);
+  });
+
+  it('shows at once in the entry of a word that was looked up before it', async () => {
+    const [mirror, server] = [await startMirror(), await startServer()];
+    const meaningsOfDog = async () =>
+      (await server.dictionary.entries({ word: 'dog', lang: 'en', targetLang: 'es' })).flatMap(
+        firstTranslations,
+      );
+    mirror.files = spanishWith('dog {v} (to follow) :: acosar');
+
+    expect(await meaningsOfDog()).toEqual(['perro']);
+    await importLanguage(server.db, mirror.url, 'es');
+    expect(await meaningsOfDog()).toEqual(['perro', 'acosar']);
   });
 
   it('keeps the listed forms, but not an auxiliary that every verb lists', async () => {
