@@ -11,8 +11,6 @@ export type DeckSummary = Deck &
     languages: Language[];
     /** The last save on this device went here. */
     isLastUsed: boolean;
-    /** The one that the deck picker opens on. */
-    isDefault: boolean;
   };
 
 type SummaryRow = DeckRow & {
@@ -21,16 +19,19 @@ type SummaryRow = DeckRow & {
   newCards: number;
   languagesJson: string;
   isLastUsed: number;
-  isDefault: number;
 };
 
 /** A deleted deck shows as Recovered for as long as it has cards. */
 const IS_SHOWN = '(name IS NOT NULL OR EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id))';
 const IS_LAST_USED = 'decks.id IS (SELECT lastDeckId FROM device)';
-/** The last deck used or, on a device that has yet to save, the newest. */
-const DEFAULT_DECK_ID = `(
-  SELECT id FROM decks WHERE ${IS_SHOWN}
-  ORDER BY ${IS_LAST_USED} DESC, createdAt DESC, rowid DESC LIMIT 1)`;
+
+const ONE_TAP_DECK = `
+  SELECT * FROM (
+    SELECT * FROM decks WHERE ${IS_SHOWN}
+    ORDER BY ${IS_LAST_USED} DESC, createdAt DESC, rowid DESC LIMIT 1
+  ) AS deck
+  WHERE EXISTS (SELECT 1 FROM cards WHERE deckId = deck.id AND lang = ?)
+    OR NOT EXISTS (SELECT 1 FROM cards WHERE deckId = deck.id)`;
 
 const SUMMARIES = `
   WITH due AS MATERIALIZED (
@@ -43,8 +44,7 @@ const SUMMARIES = `
     (SELECT count(*) FROM cards WHERE deckId = decks.id AND intervalDays = 0) AS newCards,
     (SELECT json_group_array(lang) FROM (SELECT DISTINCT lang FROM cards WHERE deckId = decks.id))
       AS languagesJson,
-    ${IS_LAST_USED} AS isLastUsed,
-    decks.id = ${DEFAULT_DECK_ID} AS isDefault
+    ${IS_LAST_USED} AS isLastUsed
   FROM decks LEFT JOIN due ON due.deckId = decks.id
   WHERE ${IS_SHOWN}
   ORDER BY createdAt, decks.rowid`;
@@ -54,28 +54,20 @@ export function listDecks(db: Database): Promise<DeckSummary[]> {
   return db.read(async (turn) => {
     const newGradedToday = await countNewGradedToday(turn);
     const rows = await turn.query<SummaryRow>(SUMMARIES, [turn.today]);
-    return rows.map(
-      ({ cardCount, repeats, newCards, languagesJson, isLastUsed, isDefault, ...deck }) => ({
-        ...toDeck(deck),
-        ...applyNewCardLimit({ repeats, newCards }, newGradedToday),
-        cardCount,
-        languages: JSON.parse(languagesJson) as Language[],
-        isLastUsed: isLastUsed === 1,
-        isDefault: isDefault === 1,
-      }),
-    );
+    return rows.map(({ cardCount, repeats, newCards, languagesJson, isLastUsed, ...deck }) => ({
+      ...toDeck(deck),
+      ...applyNewCardLimit({ repeats, newCards }, newGradedToday),
+      cardCount,
+      languages: JSON.parse(languagesJson) as Language[],
+      isLastUsed: isLastUsed === 1,
+    }));
   });
 }
 
-/** The default deck, unless one tap would put a card among only another language's. */
+/** The last deck used, else the newest, unless it holds only other languages' cards. */
 export function findOneTapDeck(db: Database, lang: Language): Promise<Deck | null> {
   return db.read(async (turn) => {
-    const [row] = await turn.query<DeckRow>(
-      `SELECT * FROM decks WHERE id = ${DEFAULT_DECK_ID}
-         AND (EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id AND lang = ?)
-           OR NOT EXISTS (SELECT 1 FROM cards WHERE deckId = decks.id))`,
-      [lang],
-    );
+    const [row] = await turn.query<DeckRow>(ONE_TAP_DECK, [lang]);
     return row ? toDeck(row) : null;
   });
 }

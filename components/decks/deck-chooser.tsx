@@ -21,7 +21,7 @@ type Props = {
 /** Picks the deck for a card, or asks for a new one where there is none. */
 export function DeckChooser({ decks, lang, labels, onChoose, onCancel }: Props) {
   const { decks: text, languages } = useText();
-  const first = decks.find((deck) => deck.isDefault);
+  const first = decks.find((deck) => deck.isLastUsed) ?? decks.at(-1);
   const [chosenId, setChosenId] = useState(first?.id);
   const chosen = decks.find(({ id }) => id === chosenId);
   const createDeck = useCreateDeck(onChoose);
