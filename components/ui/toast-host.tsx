@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { BORDER, DURATION, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { hideToast, type ToastContent } from '@/services/toast';
 
 import { AppText } from './app-text';
@@ -28,8 +29,10 @@ const config: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : DURATION.normal;
   return (
     <Toast
+      animationConfig={{ type: 'timing', duration }}
       config={config}
       type="outlined"
       topOffset={insets.top + SPACE.sm}
