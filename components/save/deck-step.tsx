@@ -14,10 +14,14 @@ type Props = { text: CardText };
 export function DeckStep({ text }: Props) {
   const { save } = useText();
   const saveToDeck = useSaveToDeck();
+  const query = useDecks();
+  // A sheet that grows after opening moves its button from under the thumb.
+  if (query.isPending) return null;
+
   return (
     <Sheet title={save.saveAsCard} onClose={endSave}>
       <CardPair text={text} />
-      <Loaded query={useDecks()}>
+      <Loaded query={query}>
         {(decks) => (
           <DeckChooser
             decks={decks}
